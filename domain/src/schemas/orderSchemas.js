@@ -1,0 +1,38 @@
+import {z} from 'zod';
+import {MAX_ORDER_LINE_COUNT} from '../limits.js';
+import {
+  createIntegerSchema,
+  createListSchema,
+  dateSchema,
+  hasUniqueValues,
+  idSchema,
+  makeOptional,
+  optionalTextSchema,
+  priceSchema,
+  quantitySchema,
+} from './fields.js';
+
+const orderLineSchema = z.object({
+  id: idSchema,
+  productId: idSchema,
+  qty: quantitySchema,
+  price: priceSchema,
+});
+
+/** What a user enters; a draft must pass this before Send. */
+export const orderContentSchema = z.object({
+  clientId: z.guid('clientRequired').toLowerCase(),
+  deliveryDate: makeOptional(dateSchema),
+  comment: optionalTextSchema,
+  lines: createListSchema(orderLineSchema, MAX_ORDER_LINE_COUNT, 'tooManyLines')
+    .refine(lines => lines.length > 0, 'linesRequired')
+    .refine(hasUniqueValues('id'), 'duplicateEntry'),
+});
+
+/** The body of `POST /orders`. */
+export const orderUploadSchema = orderContentSchema.extend({
+  id: idSchema,
+  version: createIntegerSchema(0),
+  date: dateSchema,
+  temporaryNumber: optionalTextSchema,
+});
