@@ -1,3 +1,4 @@
+export * from './barcodeScans.js';
 export * from './clients.js';
 export * from './dates.js';
 export * from './decimals.js';
@@ -12,3 +13,4 @@ export * from './schemas/orderSchemas.js';
 export * from './schemas/routeSchemas.js';
 export * from './schemas/validationProblems.js';
 export * from './search.js';
+export * from './usualProducts.js';
