@@ -7,6 +7,7 @@ export * from './limits.js';
 export * from './orders.js';
 export * from './routeStops.js';
 export * from './schemas/accountSchemas.js';
+export * from './schemas/accountingSchemas.js';
 export * from './schemas/clientSchemas.js';
 export * from './schemas/fields.js';
 export * from './schemas/orderSchemas.js';
