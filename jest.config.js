@@ -1,7 +1,12 @@
 const path = require('node:path');
 
 /** Jest runs CommonJS, so packages published only as ES modules are transformed. */
-const ES_MODULE_PACKAGES = ['uuid', 'request-filtering-agent', 'mobx'];
+const ES_MODULE_PACKAGES = [
+  'uuid',
+  'request-filtering-agent',
+  'mobx',
+  '@exodus/bytes',
+];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',
