@@ -40,7 +40,8 @@ function createFakeKeychain(storage) {
 /**
  * Assembles every fake adapter. `platform` holds what Node and the browser do
  * differently: `storage` (a Map, or one with asynchronous methods), `loadSqlJs`,
- * `isSavedOnCommit`, `openSocket`, `renderPdf`, `Viewfinder` and `onShare`.
+ * `isSavedOnCommit`, `openSocket`, `renderPdf`, `chooseFile`, `Viewfinder` and,
+ * optionally, `onShare` and `onCrashReport`.
  */
 export function createFakeDevice(platform, {config, ...initialState} = {}) {
   const deviceState = createDeviceState(initialState);

@@ -46,7 +46,7 @@ export function createFakeDatabase({
     let isOpen = true;
 
     function save() {
-      // export() reopens the file, which rolls back and forgets the pragmas.
+      // export() reopens the file, which forgets the pragmas.
       const bytes = database.export();
       connectionPragmas.forEach(pragma => database.run(pragma));
       return storage.set(storageKey, bytes);
@@ -92,6 +92,9 @@ export function createFakeDatabase({
       }
       isOpen = false;
       openConnections.delete(name);
+      if (isInTransaction) {
+        database.run('ROLLBACK');
+      }
       const saving = save();
       database.close();
       await saving;

@@ -6,10 +6,24 @@ function decodeBase64(text) {
   return Uint8Array.from(atob(text), character => character.charCodeAt(0));
 }
 
+function toPickedFile({name, content, size}) {
+  const bytes =
+    typeof content === 'string'
+      ? encodeText(content)
+      : Uint8Array.from(content);
+  return {name, size: size ?? bytes.length, readBytes: async () => bytes};
+}
+
 /** The cache directory, the PDF printer, the file picker and the share sheet. */
-export function createFakeFiles({deviceState, records, renderPdf, onShare}) {
+export function createFakeFiles({
+  deviceState,
+  records,
+  renderPdf,
+  chooseFile,
+  onShare,
+}) {
   const cacheFiles = new Map();
-  let nextPickedFile = null;
+  const pickedFiles = [];
 
   function storeFile(fileName, file) {
     const path = `/cache/${fileName}`;
@@ -20,7 +34,7 @@ export function createFakeFiles({deviceState, records, renderPdf, onShare}) {
   function recordShare(share) {
     const isCompleted = !deviceState.get().isShareDismissed;
     records.shares.push({...share, isCompleted});
-    onShare?.();
+    onShare?.(records.shares.at(-1));
     return isCompleted;
   }
 
@@ -37,9 +51,9 @@ export function createFakeFiles({deviceState, records, renderPdf, onShare}) {
       return storeFile(fileName, {bytes: encode(content)});
     },
     async pickFile() {
-      const file = nextPickedFile;
-      nextPickedFile = null;
-      return file;
+      const file =
+        pickedFiles.length > 0 ? pickedFiles.shift() : await chooseFile();
+      return file && toPickedFile(file);
     },
   };
 
@@ -53,17 +67,9 @@ export function createFakeFiles({deviceState, records, renderPdf, onShare}) {
     shareText: async ({message}) => recordShare({message}),
   };
 
-  /** `content` is text or bytes. Without this call the user closes the picker. */
-  function setNextPickedFile({name, content, size}) {
-    const bytes =
-      typeof content === 'string'
-        ? encodeText(content)
-        : Uint8Array.from(content);
-    nextPickedFile = {
-      name,
-      size: size ?? bytes.length,
-      readBytes: async () => bytes,
-    };
+  /** `file` is `{name, content: text or bytes}`; null closes the picker. */
+  function setNextPickedFile(file) {
+    pickedFiles.push(file);
   }
 
   return {adapters: {pdf, files, share}, controls: {setNextPickedFile}};

@@ -17,6 +17,7 @@ export function createFakeAdapters(options) {
         new WebSocket(url, {headers: {Authorization: `Bearer ${token}`}}),
       // Tests in Node read the `html` of a shared PDF; the preview prints it.
       renderPdf: async () => new Uint8Array(),
+      chooseFile: async () => null,
       Viewfinder: () => null,
     },
     options,
