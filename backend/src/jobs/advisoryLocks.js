@@ -1,0 +1,85 @@
+import pg from 'pg';
+
+/** PostgreSQL frees the locks of an unreachable machine after about 25 s. */
+const KEEPALIVE_SQL = `SET tcp_keepalives_idle = 10;
+  SET tcp_keepalives_interval = 5;
+  SET tcp_keepalives_count = 3`;
+
+/**
+ * Exclusive locks across server instances. One connection holds all the locks
+ * of this instance, so a slow accounting system occupies no pooled connection,
+ * and a crash frees them at once.
+ */
+export function createAdvisoryLocks({databaseUrl, logger}) {
+  // PostgreSQL grants a session its own lock again, so it is tracked here too.
+  const heldLockNames = new Set();
+  let currentSession = null;
+
+  function openSession() {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+    });
+    const controller = new AbortController();
+    let lastQuery = client.connect().then(() => client.query(KEEPALIVE_SQL));
+
+    function closeSession(error) {
+      if (!controller.signal.aborted) {
+        currentSession = null;
+        controller.abort(error);
+      }
+      return client.end();
+    }
+
+    /** Runs one query at a time. A failure ends the session and its locks. */
+    async function callLockFunction(functionName, lockName) {
+      lastQuery = lastQuery.then(() =>
+        client.query(`SELECT ${functionName}(hashtextextended($1, 0)) AS ok`, [
+          lockName,
+        ]),
+      );
+      try {
+        return (await lastQuery).rows[0].ok;
+      } catch (error) {
+        await closeSession(error);
+        throw error;
+      }
+    }
+
+    client.on('error', error => {
+      logger.warn({code: error.code}, 'The advisory lock connection failed');
+      closeSession(error);
+    });
+    return {callLockFunction, closeSession, signal: controller.signal};
+  }
+
+  /**
+   * Runs `work(signal)` unless `lockName` is held, and tells whether it ran.
+   * `signal` aborts if the lock is lost.
+   */
+  async function tryWithLock(lockName, work) {
+    if (heldLockNames.has(lockName)) {
+      return false;
+    }
+    heldLockNames.add(lockName);
+    try {
+      currentSession ??= openSession();
+      const {callLockFunction, signal} = currentSession;
+      if (!(await callLockFunction('pg_try_advisory_lock', lockName))) {
+        return false;
+      }
+      try {
+        await work(signal);
+      } finally {
+        if (!signal.aborted) {
+          await callLockFunction('pg_advisory_unlock', lockName);
+        }
+      }
+      return true;
+    } finally {
+      heldLockNames.delete(lockName);
+    }
+  }
+
+  return {tryWithLock, close: () => currentSession?.closeSession()};
+}

@@ -1,0 +1,22 @@
+export const FORWARD_TASK = 'forward';
+export const REFRESH_TASK = 'refresh';
+
+/**
+ * A company has at most one waiting job per task, and adding another replaces
+ * its `runAt`. A job only says that work may be due: the tables say which.
+ */
+async function addCompanyJob(database, task, companyId, runAt = null) {
+  await database.raw(
+    'SELECT FROM graphile_worker.add_job(?, ?, run_at => ?, job_key => ?)',
+    [task, JSON.stringify({companyId}), runAt, `${task}:${companyId}`],
+  );
+}
+
+/** Call it in the transaction that stores the work, under the company lock. */
+export function enqueueForwarding(database, companyId, runAt) {
+  return addCompanyJob(database, FORWARD_TASK, companyId, runAt);
+}
+
+export function enqueueRefresh(database, companyId) {
+  return addCompanyJob(database, REFRESH_TASK, companyId);
+}
