@@ -2,6 +2,7 @@ export * from './barcodeScans.js';
 export * from './clients.js';
 export * from './dates.js';
 export * from './decimals.js';
+export * from './errorCodes.js';
 export * from './ids.js';
 export * from './limits.js';
 export * from './orders.js';

@@ -1,0 +1,25 @@
+import {authenticate} from '../services/sessionService.js';
+import {ApiError} from '../utils/ApiError.js';
+
+/** Sets `request.user` to the row of the token's user. */
+export async function requireUser(request, response, next) {
+  request.user = await authenticate(
+    request.context,
+    request.headers.authorization,
+  );
+  next();
+}
+
+export function requireSupervisor(request, response, next) {
+  if (request.user.role !== 'supervisor') {
+    throw new ApiError('FORBIDDEN', 'The route requires role supervisor.');
+  }
+  next();
+}
+
+export function requireAdmin(request, response, next) {
+  if (!request.user.isAdmin) {
+    throw new ApiError('FORBIDDEN', 'The route requires an admin.');
+  }
+  next();
+}

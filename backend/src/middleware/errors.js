@@ -1,0 +1,54 @@
+import {ApiError} from '../utils/ApiError.js';
+
+/** Socket errors, and PostgreSQL's connection, resource and shutdown classes. */
+const CONNECTION_CODE_PATTERN = /^(E[A-Z_]+|(08|53|57P)\w+)$/;
+/** pg and knex report a lost connection without a code. */
+const CONNECTION_MESSAGE_PATTERN =
+  /Connection terminated|not queryable|timeout expired|Timeout acquiring/;
+
+function isConnectionError({code, message}) {
+  return (
+    CONNECTION_CODE_PATTERN.test(code) ||
+    CONNECTION_MESSAGE_PATTERN.test(message)
+  );
+}
+
+/** Converts any error to one that is safe to send, and logs a server fault. */
+export function toApiError(error, logger) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.status === 413) {
+    return new ApiError('PAYLOAD_TOO_LARGE', 'The request body exceeds 1 MB.');
+  }
+  if (error.status >= 400 && error.status < 500) {
+    return new ApiError(
+      'MALFORMED_REQUEST',
+      'The path cannot be decoded, or the body is not a UTF-8 JSON object.',
+    );
+  }
+  logger.error({err: error}, 'Request failed');
+  return isConnectionError(error)
+    ? new ApiError('SERVICE_UNAVAILABLE', 'The database does not answer.')
+    : new ApiError(
+        'INTERNAL_ERROR',
+        'The server failed to handle the request.',
+      );
+}
+
+export function rejectUnknownRoute(request) {
+  throw new ApiError('NOT_FOUND', `No ${request.method} route has this path.`);
+}
+
+export function sendError(error, request, response, next) {
+  if (response.headersSent) {
+    next(error);
+    return;
+  }
+  const apiError = toApiError(error, request.context.logger);
+  if (apiError.retryAfterSeconds) {
+    response.set('Retry-After', String(apiError.retryAfterSeconds));
+  }
+  response.locals.errorCode = apiError.code;
+  response.status(apiError.status).json(apiError);
+}

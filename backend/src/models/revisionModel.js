@@ -1,0 +1,32 @@
+/**
+ * Runs `work(transaction, company)` while holding the company's row lock.
+ * Every write to a synced table holds it, so one company's revisions commit in
+ * ascending order and a sync cursor never passes an uncommitted row.
+ */
+export function withCompanyLock(database, companyId, work) {
+  return database.transaction(async transaction => {
+    // FOR UPDATE would deadlock with the foreign keys that reference the row.
+    const company = await transaction('companies')
+      .where({id: companyId})
+      .forNoKeyUpdate()
+      .first();
+    return work(transaction, company);
+  });
+}
+
+/**
+ * Returns the SQL value for the `revision` of an updated row; each row gets its
+ * own. An inserted row takes one by default.
+ */
+export function getNextRevision(transaction) {
+  return transaction.raw(`nextval('revisions')`);
+}
+
+/** Updates one synced row under the company's lock, and returns it. */
+export async function updateSyncedRow(transaction, table, row, changes) {
+  const [updatedRow] = await transaction(table)
+    .where({companyId: row.companyId, id: row.id})
+    .update({...changes, revision: getNextRevision(transaction)})
+    .returning('*');
+  return updatedRow;
+}

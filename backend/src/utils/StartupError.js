@@ -1,0 +1,4 @@
+/** A failure that the operator can fix. Its message is printed without a stack. */
+export class StartupError extends Error {
+  name = 'StartupError';
+}

@@ -1,0 +1,4 @@
+export * from './testCompany.js';
+export * from './testDatabase.js';
+export * from './testServer.js';
+export * from './waitUntil.js';

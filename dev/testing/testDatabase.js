@@ -1,0 +1,31 @@
+import {randomBytes} from 'node:crypto';
+import {connectClient} from '../../backend/src/config/database.js';
+
+const DEFAULT_DATABASE_URL =
+  'postgres://postgres:postgres@127.0.0.1:5432/postgres';
+
+/** The PostgreSQL server in which development and tests create databases. */
+export function getBaseDatabaseUrl() {
+  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
+
+async function runStatement(sql) {
+  const client = await connectClient(getBaseDatabaseUrl());
+  try {
+    await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates an empty database. Returns `{url, drop}`. */
+export async function createTestDatabase() {
+  const name = `routebook_test_${randomBytes(8).toString('hex')}`;
+  await runStatement(`CREATE DATABASE ${name}`);
+  const url = new URL(getBaseDatabaseUrl());
+  url.pathname = name;
+  return {
+    url: url.href,
+    drop: () => runStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+  };
+}
