@@ -1,0 +1,85 @@
+const UNIT =
+  '[A-Z]{0,2}[$€£¥₽₴₸₹₺]|[A-Z]{3}|(?:[Рр]уб|р|грн|тг|шт|кг|уп|л|м|pcs?|ea|kg|l|m)\\.?';
+const UNIT_PATTERN = new RegExp(
+  `^(-?)(?:${UNIT})\\s*(?=[-\\d.,])|\\s*(?:${UNIT})$`,
+  'g',
+);
+/** "-5", "5-" and the accountant's "(5)". */
+const NEGATIVE_PATTERN = /^-\s*(.*)$|^(.*)-$|^\((.*)\)$/;
+
+/** Thousands come in groups of three, or of two in India: 12,34,567. */
+function createNumberPattern(decimalSeparator, groupSeparator) {
+  const group = `[${groupSeparator}\\s'’]`;
+  const groupedDigits = `[1-9]\\d{0,2}(?:${group}\\d{2,3})*${group}\\d{3}`;
+  return new RegExp(
+    `^(\\d*|${groupedDigits})(?:[${decimalSeparator}](\\d*))?(e[+-]?\\d\\d?)?$`,
+    'i',
+  );
+}
+
+const NUMBER_PATTERNS = {
+  '.': createNumberPattern('.', ','),
+  ',': createNumberPattern(',', '.'),
+};
+
+function removeUnit(text) {
+  return text.replace(UNIT_PATTERN, '$1');
+}
+
+/**
+ * Reads `text` as people write numbers ("1 234,50 ₽", "$1,234.50", "(5)") into
+ * a decimal string, or null if it is no number with that `decimalSeparator`.
+ */
+export function parseNumber(text, decimalSeparator) {
+  const signedText = removeUnit(
+    text.normalize('NFKC').replace(/[−–]/, '-').replace(/^[+']/, ''),
+  );
+  const negativeMatch = NEGATIVE_PATTERN.exec(signedText);
+  const unsignedText = negativeMatch
+    ? removeUnit(negativeMatch.slice(1).join(''))
+    : signedText;
+  const [, integer, fraction, exponent = ''] =
+    NUMBER_PATTERNS[decimalSeparator].exec(unsignedText) ?? [];
+  if (!integer && !fraction) {
+    return null;
+  }
+  const sign = negativeMatch ? '-' : '';
+  return `${sign}${integer.replace(/\D/g, '') || 0}.${fraction || 0}${exponent}`;
+}
+
+/**
+ * Decides the decimal separator of a column from the `texts` that only one
+ * separator can read. Returns `{decimalSeparator, ambiguousText}`: when a text
+ * such as "1,234" needs the separator and the others do not settle it, the
+ * separator is null and the trader has to choose.
+ */
+export function detectDecimalSeparator(texts) {
+  const provenSeparators = new Set();
+  let ambiguousText = null;
+  for (const text of texts) {
+    if (/[.,]/.test(text)) {
+      const pointValue = parseNumber(text, '.');
+      const commaValue = parseNumber(text, ',');
+      if (pointValue && commaValue) {
+        ambiguousText ??= pointValue === commaValue ? null : text;
+      } else if (pointValue || commaValue) {
+        provenSeparators.add(pointValue ? '.' : ',');
+      }
+    }
+  }
+  if (ambiguousText && provenSeparators.size !== 1) {
+    return {decimalSeparator: null, ambiguousText};
+  }
+  return {
+    decimalSeparator: [...provenSeparators][0] ?? '.',
+    ambiguousText: null,
+  };
+}
+
+/** A cell that only the other separator can read is unambiguous by itself. */
+export function parseColumnNumber(text, decimalSeparator) {
+  return (
+    parseNumber(text, decimalSeparator) ??
+    parseNumber(text, decimalSeparator === '.' ? ',' : '.')
+  );
+}
