@@ -1,0 +1,27 @@
+import {reaction} from 'mobx';
+import {CatalogStore} from './catalog/CatalogStore';
+import {ClientStore} from './client/ClientStore';
+import {CompanyStore} from './company/CompanyStore';
+import {SalesOrderStore} from './salesOrder/SalesOrderStore';
+import {SyncStore} from './sync/SyncStore';
+
+/** Creates the stores of one `session`, loaded and following its commits. */
+export async function createStores(session) {
+  const stores = {
+    database: session.database,
+    catalogStore: new CatalogStore(session),
+    clientStore: new ClientStore(session),
+    companyStore: new CompanyStore(session),
+    salesOrderStore: new SalesOrderStore(session),
+    syncStore: session.syncEngine && new SyncStore(session),
+  };
+  const loadDocuments = () =>
+    Promise.all([stores.companyStore.load(), stores.syncStore?.load()]);
+
+  await loadDocuments();
+  const dispose = reaction(
+    () => session.database.version,
+    () => loadDocuments().catch(session.adapters.crashReporter.reportError),
+  );
+  return {...stores, dispose};
+}

@@ -1,0 +1,25 @@
+import {defineTable} from './defineTable';
+
+/**
+ * A notice tells the user what sync decided about the order `id`, and stays
+ * until dismissed. `type` is `editKeptAsDraft` (with `draftId`),
+ * `cancelTooLate` or `cancelRejected`.
+ */
+const table = defineTable({
+  name: 'notices',
+  columns: ['id', 'type', 'orderNumber', 'draftId'],
+});
+
+export const noticeRepository = {
+  save(connection, notice) {
+    return table.saveAll(connection, [notice]);
+  },
+
+  listAll(connection) {
+    return table.select(connection, 'ORDER BY rowid');
+  },
+
+  removeById(connection, id) {
+    return table.remove(connection, 'WHERE id = ?', [id]);
+  },
+};

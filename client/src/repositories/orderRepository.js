@@ -1,0 +1,142 @@
+import {getOrderSearchText, toCents} from '@routebook/domain';
+import {
+  buildWhere,
+  createSearchConditions,
+  HAS_NO_OUTBOX_ENTRY,
+} from './conditions';
+import {defineTable} from './defineTable';
+
+/**
+ * Besides the server's fields, an order has these on the phone:
+ * - `isModified`: it has content that the server has not confirmed.
+ * - `mayExistOnServer`: an upload was attempted, whatever its outcome.
+ * - `serverVersion`: the last `version` seen on the server, or null.
+ * - `errorCode`: why our own server rejected it; accounting's reason has none.
+ */
+const table = defineTable({
+  name: 'orders',
+  columns: [
+    'id',
+    'repId',
+    'clientId',
+    'version',
+    'number',
+    'temporaryNumber',
+    'date',
+    'deliveryDate',
+    'comment',
+    'status',
+    'externalDocNo',
+    'externalTotal',
+    'errorCode',
+    'errorText',
+    'cancelRequested',
+    'total',
+    'totalCents',
+    'searchText',
+    'createdAt',
+    'updatedAt',
+    'revision',
+    'serverVersion',
+    'isModified',
+    'mayExistOnServer',
+    'lines',
+  ],
+  booleanColumns: ['cancelRequested', 'isModified', 'mayExistOnServer'],
+  jsonColumns: ['lines'],
+});
+
+function createTermCondition(term) {
+  return [
+    `(instr(searchText, ?)
+      OR clientId IN (SELECT id FROM clients WHERE instr(searchText, ?)))`,
+    term,
+    term,
+  ];
+}
+
+function buildFilter({query, status, clientId, repId, startDate, endDate}) {
+  return buildWhere([
+    status && ['status = ?', status],
+    clientId && ['clientId = ?', clientId],
+    repId && ['repId = ?', repId],
+    startDate && ['date >= ?', startDate],
+    endDate && ['date <= ?', endDate],
+    ...createSearchConditions(query, createTermCondition),
+  ]);
+}
+
+export const orderRepository = {
+  findById: table.findById,
+  update: table.update,
+
+  saveAll(connection, orders) {
+    return table.saveAll(
+      connection,
+      orders.map(order => ({
+        ...order,
+        totalCents: toCents(order.total),
+        searchText: getOrderSearchText(order),
+      })),
+    );
+  },
+
+  /**
+   * Newest first, each with `clientName` and `repName`. `filter` is
+   * `{query, status, clientId, repId, startDate, endDate}`, each optional.
+   */
+  async search(connection, filter, {limit, offset}) {
+    const {where, parameters} = buildFilter(filter);
+    const rows = await connection.execute(
+      `SELECT *,
+         (SELECT name FROM clients WHERE id = orders.clientId) AS clientName,
+         (SELECT name FROM users WHERE id = orders.repId) AS repName
+       FROM orders ${where}
+       ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?`,
+      [...parameters, limit, offset],
+    );
+    return rows.map(table.parseRow);
+  },
+
+  /** Returns `{[status]: count}` for the statuses that occur in `filter`. */
+  async countByStatus(connection, filter) {
+    const {where, parameters} = buildFilter(filter);
+    const rows = await connection.execute(
+      `SELECT status, COUNT(*) AS orderCount FROM orders ${where}
+       GROUP BY status`,
+      parameters,
+    );
+    return Object.fromEntries(rows.map(row => [row.status, row.orderCount]));
+  },
+
+  /** The orders with an edit or a cancellation that is not settled yet. */
+  listUnsettled(connection) {
+    return table.select(
+      connection,
+      'WHERE isModified = 1 OR cancelRequested = 1',
+    );
+  },
+
+  /** Returns the highest counter value used with `invoicePrefix`, or 0. */
+  async findHighestInvoiceNo(connection, invoicePrefix) {
+    const [{highestNo}] = await connection.execute(
+      `SELECT MAX(CAST(suffix AS INTEGER)) AS highestNo
+       FROM (SELECT substr(number, length(?) + 1) AS suffix FROM orders
+             WHERE substr(number, 1, length(?)) = ?)
+       WHERE suffix NOT GLOB '*[^0-9]*'`,
+      [invoicePrefix, invoicePrefix, invoicePrefix],
+    );
+    return highestNo ?? 0;
+  },
+
+  removeDraft(connection, id) {
+    return table.remove(connection, "WHERE id = ? AND status = 'draft'", [id]);
+  },
+
+  removeSynced(connection) {
+    return table.remove(
+      connection,
+      `WHERE revision > 0 AND isModified = 0 AND ${HAS_NO_OUTBOX_ENTRY}`,
+    );
+  },
+};

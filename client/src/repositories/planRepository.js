@@ -1,0 +1,24 @@
+import {HAS_NO_OUTBOX_ENTRY} from './conditions';
+import {defineTable} from './defineTable';
+
+const table = defineTable({
+  name: 'plans',
+  columns: ['id', 'repId', 'month', 'targetSum', 'targetVisits', 'revision'],
+});
+
+export const planRepository = {
+  findById: table.findById,
+  saveAll: table.saveAll,
+
+  listByMonth(connection, month) {
+    return table.select(connection, 'WHERE month = ?', [month]);
+  },
+
+  removeById(connection, id) {
+    return table.remove(connection, 'WHERE id = ?', [id]);
+  },
+
+  removeSynced(connection) {
+    return table.remove(connection, `WHERE ${HAS_NO_OUTBOX_ENTRY}`);
+  },
+};

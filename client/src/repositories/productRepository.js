@@ -1,0 +1,77 @@
+import {buildWhere, createSearchConditions} from './conditions';
+import {defineTable} from './defineTable';
+
+const table = defineTable({
+  name: 'products',
+  columns: [
+    'id',
+    'sku',
+    'name',
+    'unit',
+    'group',
+    'price',
+    'balance',
+    'barcode',
+    'qtyDecimals',
+    'archived',
+    'searchText',
+    'updatedAt',
+  ],
+  booleanColumns: ['archived'],
+});
+
+/** The cast only tests the sign; balances are added as decimals in code. */
+const IS_IN_STOCK = 'CAST(balance AS REAL) > 0';
+
+function buildFilter({query, group, includeZeroStock = true, archived}) {
+  return buildWhere([
+    ['archived = ?', archived ? 1 : 0],
+    group && ['"group" = ?', group],
+    ...createSearchConditions(query),
+    !includeZeroStock && [IS_IN_STOCK],
+  ]);
+}
+
+export const productRepository = {
+  findById: table.findById,
+  findByIds: table.findByIds,
+  saveAll: table.saveAll,
+
+  /** `filter` is `{query, group, includeZeroStock, archived}`, each optional. */
+  search(connection, filter, {limit, offset}) {
+    const {where, parameters} = buildFilter(filter);
+    return table.select(
+      connection,
+      `${where} ORDER BY searchText LIMIT ? OFFSET ?`,
+      [...parameters, limit, offset],
+    );
+  },
+
+  count(connection, filter = {}) {
+    const {where, parameters} = buildFilter(filter);
+    return table.count(connection, where, parameters);
+  },
+
+  async listGroups(connection) {
+    const rows = await connection.execute(
+      `SELECT DISTINCT "group" FROM products
+       WHERE archived = 0 AND "group" IS NOT NULL`,
+    );
+    return rows.map(row => row.group).sort((a, b) => a.localeCompare(b));
+  },
+
+  /** The search conditions let SQLite reject most rows from the index alone. */
+  async findByBarcode(connection, barcode) {
+    const {where, parameters} = buildFilter({query: barcode});
+    const [product] = await table.select(
+      connection,
+      `${where} AND barcode = ? LIMIT 1`,
+      [...parameters, barcode],
+    );
+    return product ?? null;
+  },
+
+  removeSynced(connection) {
+    return table.remove(connection);
+  },
+};
