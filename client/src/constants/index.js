@@ -1,0 +1,3 @@
+export * from './screenNames';
+export * from './theme';
+export * from './useTheme';

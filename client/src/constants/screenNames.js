@@ -1,0 +1,45 @@
+export const SCREENS = {
+  // Authentication
+  signIn: 'SignIn',
+  activation: 'Activation',
+
+  // The two tab navigators
+  salesTabs: 'SalesTabs',
+  supervisorTabs: 'SupervisorTabs',
+
+  // Tabs
+  today: 'Today',
+  salesOrders: 'SalesOrders',
+  goods: 'Goods',
+  clients: 'Clients',
+  settings: 'Settings',
+  team: 'Team',
+  routeBuilder: 'RouteBuilder',
+  plans: 'Plans',
+  live: 'Live',
+
+  // Orders
+  salesOrder: 'SalesOrder',
+  salesOrderEdit: 'SalesOrderEdit',
+  productPicker: 'ProductPicker',
+
+  // Clients and goods
+  client: 'Client',
+  clientEdit: 'ClientEdit',
+  product: 'Product',
+  productEdit: 'ProductEdit',
+
+  // Routes and plans
+  route: 'Route',
+  repDay: 'RepDay',
+
+  // Settings and administration
+  companyEdit: 'CompanyEdit',
+  passwordChange: 'PasswordChange',
+  rejectedChanges: 'RejectedChanges',
+  users: 'Users',
+  user: 'User',
+  userInvite: 'UserInvite',
+  accounting: 'Accounting',
+  accountingEdit: 'AccountingEdit',
+};

@@ -1,0 +1,3 @@
+export * from './dateFormat';
+export * from './errorText';
+export * from './numberFormat';
