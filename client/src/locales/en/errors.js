@@ -20,4 +20,27 @@ export const errors = {
   ACCOUNTING_WRONG_ADDRESS:
     'No accounting system of this kind can be used at this address.',
   ACCOUNTING_UNAVAILABLE: 'Accounting isn’t answering. Try again later.',
+  MALFORMED_REQUEST:
+    'The server couldn’t read the request. Update the app and try again.',
+  INVALID_CURSOR:
+    'The server couldn’t continue the sync. Sign out and sign in again.',
+  ROUTE_CONFLICT: 'This route belongs to another representative or day.',
+  PLAN_CONFLICT: 'This plan belongs to another representative or month.',
+  PAYLOAD_TOO_LARGE: 'This is too large to send. Split it into smaller parts.',
+  UNKNOWN_CLIENT: 'The server doesn’t know this client. Choose another one.',
+  UNKNOWN_PRODUCT: 'One of the goods is no longer in the catalog. Remove it.',
+  UNKNOWN_USER: 'This person is no longer in the company.',
+  INVALID_INVITATION:
+    'This code is wrong, already used or expired. Ask your admin for a new one.',
+  WRONG_PASSWORD: 'That isn’t your current password.',
+  EMAIL_TAKEN: 'Someone already uses this e-mail.',
+  LAST_ADMIN:
+    'The company needs one active admin. Make someone else an admin first.',
+  ADMIN_MUST_BE_SUPERVISOR: 'Only a supervisor can be an admin.',
+  INVOICE_NUMBER_TOO_LOW:
+    'The next invoice number can only go up, so that no number repeats.',
+  ACCOUNTING_ORDERS_WAITING:
+    'Some orders are still on their way to the current accounting database. Wait for them or cancel them first.',
+  SERVICE_UNAVAILABLE:
+    'The server is temporarily unavailable. Try again in a few minutes.',
 };
