@@ -13,6 +13,8 @@ export * from './schemas/clientSchemas.js';
 export * from './schemas/fields.js';
 export * from './schemas/orderSchemas.js';
 export * from './schemas/routeSchemas.js';
+export * from './schemas/traderSchemas.js';
 export * from './schemas/validationProblems.js';
 export * from './search.js';
+export * from './stock.js';
 export * from './usualProducts.js';

@@ -18,7 +18,7 @@ export async function createStores(session) {
   const loadDocuments = () =>
     Promise.all([stores.companyStore.load(), stores.syncStore?.load()]);
 
-  await loadDocuments();
+  await Promise.all([loadDocuments(), stores.catalogStore.loadDefaultFilter()]);
   const dispose = reaction(
     () => session.database.version,
     () => loadDocuments().catch(session.adapters.crashReporter.reportError),

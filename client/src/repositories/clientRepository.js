@@ -56,6 +56,10 @@ export const clientRepository = {
     return table.count(connection, where, parameters);
   },
 
+  setArchived(connection, id, archived) {
+    return table.update(connection, id, {archived});
+  },
+
   removeById(connection, id) {
     return table.remove(connection, 'WHERE id = ?', [id]);
   },

@@ -60,15 +60,21 @@ export const productRepository = {
     return rows.map(row => row.group).sort((a, b) => a.localeCompare(b));
   },
 
-  /** The search conditions let SQLite reject most rows from the index alone. */
-  async findByBarcode(connection, barcode) {
-    const {where, parameters} = buildFilter({query: barcode});
-    const [product] = await table.select(
-      connection,
-      `${where} AND barcode = ? LIMIT 1`,
-      [...parameters, barcode],
-    );
-    return product ?? null;
+  /**
+   * Lists the products whose `column` (sku or barcode) is `code`, active ones
+   * first. The search conditions reject most rows from the index alone.
+   */
+  listByCode(connection, column, code) {
+    const {where, parameters} = buildWhere([
+      ['archived IN (0, 1)'],
+      ...createSearchConditions(code),
+      [`${column} = ? COLLATE NOCASE`, code],
+    ]);
+    return table.select(connection, `${where} ORDER BY archived`, parameters);
+  },
+
+  setArchived(connection, id, archived) {
+    return table.update(connection, id, {archived});
   },
 
   removeSynced(connection) {

@@ -1,4 +1,4 @@
-import {getValidationProblems} from '@routebook/domain';
+import {getValidationProblems, VALIDATION_MESSAGES} from '@routebook/domain';
 
 /** An expected failure. The screens translate `code`; `message` is technical. */
 export class AppError extends Error {
@@ -11,9 +11,15 @@ export class AppError extends Error {
 }
 
 /** `problems` is a list of `{field, code, message}`, as the server sends it. */
-export function createValidationError(problems) {
+function createValidationError(problems) {
   const message = problems.map(problem => problem.message).join('; ');
   return new AppError('VALIDATION_FAILED', message, {details: problems});
+}
+
+/** Returns VALIDATION_FAILED for one `field`, with a validation `code`. */
+export function createFieldError(field, code) {
+  const message = `${field} ${VALIDATION_MESSAGES[code]}`;
+  return createValidationError([{field, code, message}]);
 }
 
 /** Returns `input` parsed by the zod `schema`, or throws VALIDATION_FAILED. */

@@ -35,4 +35,5 @@ export const validation = {
   tooManyLines: `An order holds at most ${MAX_ORDER_LINE_COUNT} items`,
   tooManyStops: `A route holds at most ${MAX_ROUTE_STOP_COUNT} stops`,
   duplicateEntry: 'The same entry is in the list twice',
+  usedByOtherProduct: 'Another product already has this code',
 };

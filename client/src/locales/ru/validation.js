@@ -35,4 +35,5 @@ export const validation = {
   tooManyLines: `В заказе может быть не более ${MAX_ORDER_LINE_COUNT} позиций`,
   tooManyStops: `В маршруте может быть не более ${MAX_ROUTE_STOP_COUNT} точек`,
   duplicateEntry: 'Одна и та же запись указана дважды',
+  usedByOtherProduct: 'Этот код уже есть у другого товара',
 };

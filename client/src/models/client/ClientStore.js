@@ -1,5 +1,6 @@
 import {clientRepository} from '../../repositories/clientRepository';
 import {
+  getClientSchema,
   saveClient,
   saveClientLocation,
 } from '../../services/clients/clientActions';
@@ -19,12 +20,23 @@ export class ClientStore {
     return clientRepository.count(this.database, filter);
   }
 
+  /** The zod schema of the client form in this mode. */
+  get clientSchema() {
+    return getClientSchema(this.session.mode);
+  }
+
   findClient(id) {
     return clientRepository.findById(this.database, id);
   }
 
   saveClient(input) {
     return saveClient(this.session, input);
+  }
+
+  setClientArchived(id, archived) {
+    return this.session.commitChange(transaction =>
+      clientRepository.setArchived(transaction, id, archived),
+    );
   }
 
   saveClientLocation(clientId, coordinates) {

@@ -1,4 +1,9 @@
-import {clientLocationSchema, clientSchema, createId} from '@routebook/domain';
+import {
+  clientLocationSchema,
+  clientSchema,
+  createId,
+  traderClientSchema,
+} from '@routebook/domain';
 import {clientRepository} from '../../repositories/clientRepository';
 import {parseInput} from '../AppError';
 import {enqueueChange} from '../sync/localChanges';
@@ -16,9 +21,14 @@ async function saveTraderClient(transaction, id, changes) {
   ]);
 }
 
+/** Only a trader edits debts; in connected mode they come from accounting. */
+export function getClientSchema(mode) {
+  return mode === 'free' ? traderClientSchema : clientSchema;
+}
+
 /** Creates a client, or edits the one with `id`. Returns its id. */
 export async function saveClient(session, {id = createId(), ...input}) {
-  const payload = parseInput(clientSchema, input);
+  const payload = parseInput(getClientSchema(session.mode), input);
   await session.commitChange(transaction =>
     session.mode === 'free'
       ? saveTraderClient(transaction, id, payload)

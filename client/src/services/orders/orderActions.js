@@ -3,11 +3,10 @@ import {
   countDecimals,
   orderContentSchema,
   QUANTITY_SCALE,
-  VALIDATION_MESSAGES,
 } from '@routebook/domain';
 import {orderRepository} from '../../repositories/orderRepository';
 import {productRepository} from '../../repositories/productRepository';
-import {AppError, createValidationError, parseInput} from '../AppError';
+import {AppError, createFieldError, parseInput} from '../AppError';
 import {saveOrderEdit} from './drafts';
 
 async function checkUnitDecimals(connection, lines) {
@@ -15,17 +14,12 @@ async function checkUnitDecimals(connection, lines) {
     connection,
     lines.map(line => line.productId),
   );
-  const problems = lines.flatMap(({productId, qty}, index) => {
+  lines.forEach(({productId, qty}, index) => {
     const scale = products.get(productId)?.qtyDecimals ?? QUANTITY_SCALE;
-    const field = `lines.${index}.qty`;
-    const code = `maxDecimals${scale}`;
-    return countDecimals(qty) > scale
-      ? [{field, code, message: `${field} ${VALIDATION_MESSAGES[code]}`}]
-      : [];
+    if (countDecimals(qty) > scale) {
+      throw createFieldError(`lines.${index}.qty`, `maxDecimals${scale}`);
+    }
   });
-  if (problems.length > 0) {
-    throw createValidationError(problems);
-  }
 }
 
 /**
