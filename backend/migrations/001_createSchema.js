@@ -23,8 +23,14 @@ CREATE TABLE companies (
   "accountingSettings" text,
   -- Goes up when the company switches to another accounting database.
   "accountingGeneration" integer NOT NULL DEFAULT 0,
-  "accountingStatus" text NOT NULL DEFAULT 'notConfigured',
-  "accountingLastError" text,
+  -- {kind, message} of the last refresh and forwarding run, if they failed.
+  "refreshFailure" jsonb,
+  "forwardingFailure" jsonb,
+  "isRefreshRequested" boolean NOT NULL DEFAULT false,
+  "nextRefreshAt" timestamptz NOT NULL DEFAULT now(),
+  -- The backoff of the whole queue while accounting does not answer.
+  "outageCount" integer NOT NULL DEFAULT 0,
+  "outageRetryAt" timestamptz NOT NULL DEFAULT now(),
   "skippedRowCount" integer NOT NULL DEFAULT 0,
   "skippedRows" jsonb NOT NULL DEFAULT '[]',
   "createdAt" timestamptz NOT NULL DEFAULT now()
@@ -100,7 +106,8 @@ CREATE TABLE clients (
   "errorText" text,
   archived boolean NOT NULL DEFAULT false,
   "searchText" text NOT NULL,
-  "linkedAt" timestamptz,
+  -- Set in place of "externalId" when accounting matched it to another client.
+  "duplicateExternalId" text,
   "failureCount" integer NOT NULL DEFAULT 0,
   "nextAttemptAt" timestamptz NOT NULL DEFAULT now(),
   "updatedAt" timestamptz NOT NULL DEFAULT now(),
@@ -138,6 +145,7 @@ CREATE TABLE orders (
   -- Set before the first call to accounting. From then on a cancel must ask it.
   "mayExistInAccounting" boolean NOT NULL DEFAULT false,
   "remoteId" text,
+  "pollCount" integer NOT NULL DEFAULT 0,
   "failureCount" integer NOT NULL DEFAULT 0,
   "nextAttemptAt" timestamptz NOT NULL DEFAULT now(),
   "createdAt" timestamptz NOT NULL DEFAULT now(),

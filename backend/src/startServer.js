@@ -5,6 +5,7 @@ import {isIPv6} from 'node:net';
 import {createApp} from './app.js';
 import {createDatabase, migrateDatabase} from './config/database.js';
 import {createLogger} from './config/logger.js';
+import {startJobs} from './jobs/startJobs.js';
 import {StartupError} from './utils/StartupError.js';
 
 /** Longer than the 60 s after which common proxies drop an idle connection. */
@@ -74,6 +75,9 @@ export async function startServer(config) {
     await migrateDatabase(database, config.databaseUrl);
     const url = await listen(httpServer, config);
     stopFunctions.push(() => closeHttpServer(httpServer));
+    if (config.areJobsEnabled !== false) {
+      stopFunctions.push(startJobs(context));
+    }
     logger.info({url}, 'Server started');
     return {url, stop};
   } catch (error) {

@@ -1,3 +1,4 @@
+export * from './connectedCompany.js';
 export * from './testCompany.js';
 export * from './testDatabase.js';
 export * from './testServer.js';

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {getConnectionOptions} from '../config/database.js';
 
 /** PostgreSQL frees the locks of an unreachable machine after about 25 s. */
 const KEEPALIVE_SQL = `SET tcp_keepalives_idle = 10;
@@ -14,12 +15,10 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
   // PostgreSQL grants a session its own lock again, so it is tracked here too.
   const heldLockNames = new Set();
   let currentSession = null;
+  let isClosed = false;
 
   function openSession() {
-    const client = new pg.Client({
-      connectionString: databaseUrl,
-      keepAlive: true,
-    });
+    const client = new pg.Client(getConnectionOptions(databaseUrl));
     const controller = new AbortController();
     let lastQuery = client.connect().then(() => client.query(KEEPALIVE_SQL));
 
@@ -47,7 +46,7 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
     }
 
     client.on('error', error => {
-      logger.warn({code: error.code}, 'The advisory lock connection failed');
+      logger.warn({err: error}, 'The advisory lock connection failed');
       closeSession(error);
     });
     return {callLockFunction, closeSession, signal: controller.signal};
@@ -58,7 +57,7 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
    * `signal` aborts if the lock is lost.
    */
   async function tryWithLock(lockName, work) {
-    if (heldLockNames.has(lockName)) {
+    if (isClosed || heldLockNames.has(lockName)) {
       return false;
     }
     heldLockNames.add(lockName);
@@ -81,5 +80,10 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
     }
   }
 
-  return {tryWithLock, close: () => currentSession?.closeSession()};
+  async function close() {
+    isClosed = true;
+    await currentSession?.closeSession();
+  }
+
+  return {tryWithLock, close};
 }

@@ -3,8 +3,9 @@ import {toMoney, toPrice, toQuantity} from '@routebook/domain';
 
 /** `waitingOrderCount` and the failure details are for an admin alone. */
 export function serializeCompany(row, {isAdmin, waitingOrderCount}) {
+  const failure = row.forwardingFailure ?? row.refreshFailure;
   const adminDetails = {
-    lastError: row.accountingLastError,
+    lastError: failure?.message ?? null,
     waitingOrderCount,
     skippedRowCount: row.skippedRowCount,
     skippedRows: row.skippedRows,
@@ -21,7 +22,9 @@ export function serializeCompany(row, {isAdmin, waitingOrderCount}) {
     catalogRefreshedAt: row.catalogRefreshedAt,
     accounting: {
       connector: row.accountingConnector,
-      status: row.accountingStatus,
+      status: row.accountingSettings
+        ? (failure?.kind ?? 'connected')
+        : 'notConfigured',
       ...(isAdmin && adminDetails),
     },
   };
