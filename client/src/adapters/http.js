@@ -1,0 +1,5 @@
+import axios from 'axios';
+
+export const http = {
+  createClient: axiosConfig => axios.create(axiosConfig),
+};
