@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',
+  '@bugsnag/react-native',
   '@react-navigation',
   '@shopify/flash-list',
 ];
