@@ -1,3 +1,5 @@
+export const DEFAULT_POSITION = {lat: 45.5231, lng: -122.6765};
+
 const DEFAULT_STATE = {
   isOnline: true,
   /** False while the phone reports a connection that reaches no server. */
@@ -7,7 +9,7 @@ const DEFAULT_STATE = {
   /** What the user answers when the system asks for the permission. */
   locationPromptAnswer: 'granted',
   /** Null stands for a timeout or for location services that are off. */
-  position: {lat: 45.5231, lng: -122.6765},
+  position: DEFAULT_POSITION,
   positionDelayMs: 0,
   cameraPermission: 'undetermined',
   cameraPromptAnswer: 'granted',

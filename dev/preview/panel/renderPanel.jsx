@@ -1,0 +1,7 @@
+import {fetchEnvironment} from '../toolsClient.js';
+import './panel.css';
+import {PreviewPage} from './PreviewPage.jsx';
+
+export async function renderPage(root) {
+  root.render(<PreviewPage environment={await fetchEnvironment()} />);
+}
