@@ -9,23 +9,34 @@ export function getBaseDatabaseUrl() {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
-async function runStatement(sql) {
+async function runStatement(sql, parameters) {
   const client = await connectClient(getBaseDatabaseUrl());
   try {
-    await client.query(sql);
+    return await client.query(sql, parameters);
   } finally {
     await client.end();
   }
 }
 
+/** Creates the database `name` unless it exists, and returns its URL. */
+export async function ensureDatabase(name) {
+  const {rowCount} = await runStatement(
+    'SELECT FROM pg_database WHERE datname = $1',
+    [name],
+  );
+  if (rowCount === 0) {
+    await runStatement(`CREATE DATABASE ${name}`);
+  }
+  const url = new URL(getBaseDatabaseUrl());
+  url.pathname = name;
+  return url.href;
+}
+
 /** Creates an empty database. Returns `{url, drop}`. */
 export async function createTestDatabase() {
   const name = `routebook_test_${randomBytes(8).toString('hex')}`;
-  await runStatement(`CREATE DATABASE ${name}`);
-  const url = new URL(getBaseDatabaseUrl());
-  url.pathname = name;
   return {
-    url: url.href,
+    url: await ensureDatabase(name),
     drop: () => runStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 }
