@@ -1,5 +1,6 @@
 export * from './ActionButton/ActionButton';
 export * from './ActionSheet/ActionSheet';
+export * from './AppLogo/AppLogo';
 export * from './Avatar/Avatar';
 export * from './Banner/Banner';
 export * from './BottomSheet/BottomSheet';
@@ -13,6 +14,8 @@ export * from './DateRangeSheet/DateRangeSheet';
 export * from './DateSheet/DateSheet';
 export * from './Divider/Divider';
 export * from './EmptyListView/EmptyListView';
+export * from './ErrorBanner/ErrorBanner';
+export * from './ErrorBoundary/ErrorBoundary';
 export * from './ErrorView/ErrorView';
 export * from './FittedText/FittedText';
 export * from './FormField/FormField';

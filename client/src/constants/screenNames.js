@@ -2,6 +2,8 @@ export const SCREENS = {
   // Authentication
   signIn: 'SignIn',
   activation: 'Activation',
+  firstSync: 'FirstSync',
+  passwordPrompt: 'PasswordPrompt',
 
   // The two tab navigators
   salesTabs: 'SalesTabs',

@@ -13,6 +13,7 @@ export function getErrorText(error) {
   }
   const key = `errors.${error.code}`;
   return i18n.t(i18n.exists(key) ? key : 'errors.unknown', {
+    ...error.details,
     reason: error.message,
   });
 }

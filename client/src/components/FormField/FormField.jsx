@@ -1,6 +1,11 @@
 import {useController} from 'react-hook-form';
-import {getValidationText} from '../../utils';
+import {getErrorText, getValidationText} from '../../utils';
 import {TextField} from '../TextField/TextField';
+
+/** `cause` is a thrown error that `useFormSubmit` assigned to the field. */
+function getFieldErrorText({cause, message}) {
+  return cause ? getErrorText(cause) : getValidationText(message);
+}
 
 /** A TextField bound to react-hook-form. Error messages are validation codes. */
 export function FormField({control, name, ...fieldProps}) {
@@ -11,7 +16,7 @@ export function FormField({control, name, ...fieldProps}) {
       value={String(field.value ?? '')}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error && getValidationText(fieldState.error.message)}
+      error={fieldState.error && getFieldErrorText(fieldState.error)}
       {...fieldProps}
     />
   );

@@ -1,4 +1,10 @@
 export const common = {
+  appName: 'Routebook',
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your orders and drafts are safe on this phone.',
+    restart: 'Back to the start',
+  },
   actions: {
     apply: 'Apply',
     back: 'Back',

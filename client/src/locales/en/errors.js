@@ -4,6 +4,20 @@ export const errors = {
   NETWORK_ERROR: 'Can’t reach the server. Check your connection and try again.',
   INVALID_RESPONSE:
     'The answer didn’t come from a Routebook server. Check the server address, or sign in to this Wi-Fi network.',
+  INVALID_SERVER_ADDRESS: 'Enter an address like orders.company.com',
+  INSECURE_SERVER_ADDRESS:
+    'Routebook connects only over HTTPS. Remove “http://” from the address',
+  INVOICE_NUMBER_IN_USE: 'Earlier numbers are taken. Enter {{minimum}} or more',
+  ORDER_NOT_CANCELLABLE: 'This order can no longer be cancelled.',
+  ORDER_NOT_EDITABLE: 'This order can no longer be edited.',
+  STORAGE_FULL:
+    'There is no room to save on this phone. Free some space and try again.',
+  DATABASE_DAMAGED:
+    'The data file on this phone is damaged. Restart the phone and try again.',
+  DATABASE_TOO_NEW:
+    'This data was saved by a newer Routebook. Install the latest version to open it.',
+  MIGRATION_FAILED:
+    'Your data couldn’t be prepared for this version and was left as it was. Try again, or install the next update.',
   VALIDATION_FAILED: 'The server didn’t accept this: {{reason}}',
   UNAUTHENTICATED: 'Your session has ended. Enter your password again.',
   INVALID_CREDENTIALS: 'Wrong e-mail or password.',

@@ -1,4 +1,10 @@
 export const common = {
+  appName: 'Routebook',
+  crash: {
+    title: 'Экран перестал работать',
+    message: 'Заказы и черновики сохранены на телефоне.',
+    restart: 'Вернуться в начало',
+  },
   actions: {
     apply: 'Применить',
     back: 'Назад',

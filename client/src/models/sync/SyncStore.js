@@ -1,7 +1,7 @@
 import {makeObservable, observableStruct, runInAction} from 'mobx';
 import {noticeRepository} from '../../repositories/noticeRepository';
-import {outboxRepository} from '../../repositories/outboxRepository';
 import {getPullState} from '../../services/sync/pullChanges';
+import {listRejectedChanges} from '../../services/sync/rejectedChanges';
 import {
   countUnsentWork,
   discardRejectedChange,
@@ -90,7 +90,7 @@ export class SyncStore {
   }
 
   listRejectedChanges() {
-    return outboxRepository.listRejected(this.session.database);
+    return listRejectedChanges(this.session.database);
   }
 
   retryRejectedChange(entryId) {

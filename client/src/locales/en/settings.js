@@ -1,0 +1,72 @@
+export const settings = {
+  version: 'Routebook {{version}}',
+  sections: {company: 'Company', app: 'App and account'},
+  account: {
+    connectedMode: 'Connected to',
+    freeMode: 'Free mode, no account',
+    openSupervision: 'Switch to supervising',
+    openSales: 'Switch to selling',
+  },
+  sync: {
+    action: 'Sync now',
+    completed: 'Synced with the server',
+    last: 'Last sync {{time}}',
+    unsent_one: '{{count}} change not sent yet',
+    unsent_other: '{{count}} changes not sent yet',
+    states: {
+      offline: 'Working offline',
+      failed: 'Sync failed',
+      loading: 'Loading order history',
+      unsent: 'Changes are waiting',
+      synced: 'Everything is synced',
+    },
+  },
+  company: {
+    title: 'Company details',
+    nameMissing: 'Add your name to invoices',
+    fields: {
+      name: 'Company name',
+      taxId: 'Tax ID',
+      invoiceDetails: 'Invoice details',
+      currency: 'Currency',
+      invoicePrefix: 'Prefix',
+      nextInvoiceNo: 'Next number',
+    },
+    detailsPlaceholder: 'Address, phone, bank account',
+    detailsHint: 'Printed under your name on every invoice.',
+    currencyHint: 'A code like USD or EUR. Amounts aren’t converted.',
+    numbering: 'Invoice numbers',
+    numberPreview: 'The next invoice will be {{number}}.',
+    readOnly: 'These are printed on invoices. Only an admin can change them.',
+    saved: 'Company details saved',
+  },
+  language: {title: 'Language', system: 'Same as the phone'},
+  password: {title: 'Change password', saved: 'Password changed'},
+  companySignIn: {
+    title: 'Sign in to a company',
+    subtitle: 'Work with its accounting and routes',
+    message:
+      'Your own goods, clients and orders stay on this phone, apart from the company’s. Choose “Use without account” to come back to them.',
+    action: 'Go to sign-in',
+  },
+  rejected: {
+    title: 'Rejected changes',
+    alert_one: 'The server rejected {{count}} change',
+    alert_other: 'The server rejected {{count}} changes',
+    message:
+      'These are only on this phone. Send each again once its cause is fixed, or discard it.',
+    emptyTitle: 'No rejected changes',
+    emptyMessage: 'Nothing here needs your attention.',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage:
+      'It is removed from this phone, and the server’s version comes back.',
+    types: {
+      saveClient: 'Client details',
+      saveClientLocation: 'Client location',
+      saveRoute: 'Route',
+      checkIn: 'Visit',
+      savePlan: 'Sales plan',
+    },
+  },
+};

@@ -1,0 +1,123 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation} from '@react-navigation/native';
+import {companySchema} from '@routebook/domain';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  Banner,
+  ErrorBanner,
+  FormField,
+  ScreenContainer,
+  SectionHeader,
+  showToast,
+  useDiscardGuard,
+} from '../../../components';
+import {SPACING} from '../../../constants';
+import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useStores} from '../../../hooks/useStores';
+
+const FIELDS_BY_ERROR_CODE = {
+  INVOICE_NUMBER_TOO_LOW: 'nextInvoiceNo',
+  INVOICE_NUMBER_IN_USE: 'nextInvoiceNo',
+};
+
+const numberingSchema = companySchema.pick({
+  invoicePrefix: true,
+  nextInvoiceNo: true,
+});
+
+function NumberPreview({control}) {
+  const {t} = useTranslation();
+  const {data} = numberingSchema.safeParse(useWatch({control}));
+  return data ? (
+    <Banner
+      icon="file-document"
+      message={t('settings.company.numberPreview', {
+        number: `${data.invoicePrefix}${data.nextInvoiceNo}`,
+      })}
+    />
+  ) : null;
+}
+
+export function CompanyForm({header, defaultValues}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {companyStore} = useStores();
+  const form = useForm({resolver: zodResolver(companySchema), defaultValues});
+  const {isDirty, dirtyFields} = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  // Only edited fields are sent: orders advance the counter in the meantime.
+  async function saveCompany(values) {
+    const changes = Object.entries(values).filter(
+      ([name]) => dirtyFields[name],
+    );
+    await companyStore.updateCompany(Object.fromEntries(changes));
+    showToast(t('settings.company.saved'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const {submit, isSubmitting, error} = useFormSubmit(
+    form,
+    saveCompany,
+    FIELDS_BY_ERROR_CODE,
+  );
+  const getFieldProps = name => ({
+    control: form.control,
+    name,
+    label: t(`settings.company.fields.${name}`),
+  });
+
+  return (
+    <ScreenContainer
+      header={header}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <ActionButton
+            label={t('common.actions.save')}
+            isBusy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <FormField {...getFieldProps('name')} autoCapitalize="words" />
+      <FormField {...getFieldProps('taxId')} kind="code" />
+      <FormField
+        {...getFieldProps('invoiceDetails')}
+        multiline
+        placeholder={t('settings.company.detailsPlaceholder')}
+        hint={t('settings.company.detailsHint')}
+      />
+      <FormField
+        {...getFieldProps('currency')}
+        kind="code"
+        autoCapitalize="characters"
+        hint={t('settings.company.currencyHint')}
+      />
+      <SectionHeader title={t('settings.company.numbering')} />
+      <View style={styles.row}>
+        <FormField
+          {...getFieldProps('invoicePrefix')}
+          kind="code"
+          autoCapitalize="characters"
+          style={styles.cell}
+        />
+        <FormField
+          {...getFieldProps('nextInvoiceNo')}
+          kind="integer"
+          style={styles.cell}
+        />
+      </View>
+      <NumberPreview control={form.control} />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: SPACING.md},
+  cell: {flex: 1},
+});

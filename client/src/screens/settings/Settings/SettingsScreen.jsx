@@ -1,0 +1,52 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  ListRow,
+  RowGroup,
+  ScreenContainer,
+  ScreenHeader,
+  SectionHeader,
+  ThemedText,
+} from '../../../components';
+import {SCREENS} from '../../../constants';
+import {useAdapters, useStores} from '../../../hooks/useStores';
+import {AccountCard, FreeModeCard} from './AccountCard';
+import {CompanySection} from './CompanySection';
+import {LanguageRow} from './LanguageRow';
+import {CompanySignInRow, SignOutButton} from './SessionActions';
+import {SyncCard} from './SyncCard';
+
+export const SettingsScreen = observer(function SettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const {config} = useAdapters();
+  const {companyStore, syncStore} = useStores();
+  const {isFreeMode} = companyStore;
+
+  return (
+    <ScreenContainer
+      header={<ScreenHeader title={t('common.tabs.settings')} />}
+      onRefresh={isFreeMode ? undefined : () => syncStore.syncNow()}>
+      {isFreeMode ? <FreeModeCard /> : <AccountCard />}
+      {!isFreeMode && <SyncCard />}
+      <CompanySection />
+      <SectionHeader title={t('settings.sections.app')} />
+      <RowGroup>
+        <LanguageRow />
+        {isFreeMode ? (
+          <CompanySignInRow />
+        ) : (
+          <ListRow
+            icon="lock"
+            tone="secondary"
+            title={t('settings.password.title')}
+            onPress={() => navigation.navigate(SCREENS.passwordChange)}
+          />
+        )}
+      </RowGroup>
+      {!isFreeMode && <SignOutButton />}
+      <ThemedText variant="caption" color="secondary" align="center">
+        {t('settings.version', {version: config.appVersion})}
+      </ThemedText>
+    </ScreenContainer>
+  );
+});
