@@ -23,6 +23,8 @@ export const SCREENS = {
   // Orders
   salesOrder: 'SalesOrder',
   salesOrderEdit: 'SalesOrderEdit',
+  salesOrderList: 'SalesOrderList',
+  clientPicker: 'ClientPicker',
   productPicker: 'ProductPicker',
 
   // Clients and goods

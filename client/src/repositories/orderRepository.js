@@ -1,4 +1,8 @@
-import {getOrderSearchText, toCents} from '@routebook/domain';
+import {
+  getOrderSearchText,
+  PURCHASE_STATUSES,
+  toCents,
+} from '@routebook/domain';
 import {
   buildWhere,
   createSearchConditions,
@@ -107,6 +111,33 @@ export const orderRepository = {
       parameters,
     );
     return Object.fromEntries(rows.map(row => [row.status, row.orderCount]));
+  },
+
+  /** Returns `{[date]: count}` for the dates that occur in `filter`. */
+  async countByDate(connection, filter) {
+    const {where, parameters} = buildFilter(filter);
+    const rows = await connection.execute(
+      `SELECT date, COUNT(*) AS orderCount FROM orders ${where} GROUP BY date`,
+      parameters,
+    );
+    return Object.fromEntries(rows.map(row => [row.date, row.orderCount]));
+  },
+
+  /** The latest `limit` orders that count as the client's purchases. */
+  listPurchases(connection, clientId, limit) {
+    // The unary plus keeps SQLite on the client's index, not the status index.
+    return table.select(
+      connection,
+      `WHERE clientId = ? AND +status IN (${PURCHASE_STATUSES.map(() => '?')})
+       ORDER BY date DESC, createdAt DESC LIMIT ?`,
+      [clientId, ...PURCHASE_STATUSES, limit],
+    );
+  },
+
+  listQueued(connection, repId) {
+    return table.select(connection, "WHERE status = 'queued' AND repId = ?", [
+      repId,
+    ]);
   },
 
   /** The orders with an edit or a cancellation that is not settled yet. */

@@ -1,12 +1,22 @@
 import {orderRepository} from '../../repositories/orderRepository';
+import {userRepository} from '../../repositories/userRepository';
+import {shareInvoice} from '../../services/invoice/shareInvoice';
 import {createDraft} from '../../services/orders/drafts';
 import {
   cancelOrder,
   saveDraft,
   sendOrder,
 } from '../../services/orders/orderActions';
+import {
+  findOrderDetails,
+  listUsualProducts,
+} from '../../services/orders/orderQueries';
+import {OrderEditor} from './OrderEditor';
 
 export class SalesOrderStore {
+  /** The order that was last opened for editing, shared by its screens. */
+  editor = null;
+
   constructor(session) {
     this.session = session;
     this.database = session.database;
@@ -23,6 +33,52 @@ export class SalesOrderStore {
 
   findOrder(id) {
     return orderRepository.findById(this.database, id);
+  }
+
+  countOrdersByDate(filter) {
+    return orderRepository.countByDate(this.database, filter);
+  }
+
+  findOrderDetails(id) {
+    return findOrderDetails(this.database, id);
+  }
+
+  async findLastPurchase(clientId) {
+    const [order] = await orderRepository.listPurchases(
+      this.database,
+      clientId,
+      1,
+    );
+    return order ?? null;
+  }
+
+  listUsualProducts(clientId) {
+    return listUsualProducts(this.database, clientId);
+  }
+
+  listOrderAuthors() {
+    return userRepository.listAll(this.database);
+  }
+
+  /**
+   * Opens a draft or a refused order for editing. `repeatedLines` are not the
+   * user's input, so a repeat that is left untouched stores no draft.
+   */
+  async openEditor(order, {repeatedLines = []} = {}) {
+    const editor = new OrderEditor(this.session, order);
+    await editor.loadReferences();
+    await editor.repeatLines(repeatedLines);
+    editor.startAutosave();
+    this.editor = editor;
+    return editor;
+  }
+
+  openRepeatEditor({clientId, lines}) {
+    return this.openEditor(this.createDraft(clientId), {repeatedLines: lines});
+  }
+
+  shareInvoice(invoice) {
+    return shareInvoice(this.session.adapters, invoice);
   }
 
   createDraft(clientId) {

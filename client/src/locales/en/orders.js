@@ -1,0 +1,103 @@
+export const orders = {
+  statuses: {
+    draft: 'Draft',
+    queued: 'Queued',
+    sent: 'Sent',
+    accepted: 'Accepted',
+    error: 'Error',
+    cancelled: 'Cancelled',
+  },
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+  items: 'Items · {{lineCount}}',
+  total: 'Total',
+  newOrder: 'New order',
+  unknownClient: 'Client not on this phone',
+  stepper: {
+    decrease: 'Less {{name}}',
+    increase: 'More {{name}}',
+    quantity: 'Quantity of {{name}}: {{quantity}}',
+  },
+  list: {
+    title: 'Orders',
+    search: 'Client or number',
+    status: 'Status',
+    all: 'All',
+    dates: 'Filter by dates',
+    rep: 'Filter by representative',
+    allReps: 'Everyone',
+    removeFilter: 'Remove filter: {{filter}}',
+    orderCount_one: '{{count}} order',
+    orderCount_other: '{{count}} orders',
+    emptyTitle: 'Take your first order',
+    emptyMessage:
+      'Choose a client, add goods and send. It works without a connection too.',
+    loadingHistory: 'Earlier orders are still loading.',
+    offline: 'Offline · data as of {{time}}',
+    cancelling: 'Cancellation requested',
+  },
+  detail: {
+    title: 'Order',
+    temporaryNumber: 'Temporary number',
+    date: 'Ordered',
+    rep: 'Representative',
+    delivery: 'Delivery',
+    externalDocNo: 'Accounting document',
+    externalTotal: 'Total in accounting',
+    externalTotalHint: 'It can differ because of tax or rounding.',
+    comment: 'Comment',
+    share: 'Share invoice',
+    edit: 'Edit order',
+    repeat: 'Repeat order',
+    repeatHint: 'A new order with the same items at today’s prices',
+    cancel: 'Cancel order',
+    cancelTitle: 'Cancel order {{number}}?',
+    cancelMessage: 'It stays in your list as cancelled. This can’t be undone.',
+    cancelStockMessage: 'Its goods go back into stock. This can’t be undone.',
+    keepOrder: 'Keep order',
+    missingTitle: 'This order is no longer here',
+    missingMessage: 'A draft is removed when nothing is left in it.',
+    noCompanyName: 'Add your business name to print it on invoices.',
+  },
+  steps: {
+    refused: 'Refused',
+    done: '{{step}}: done',
+    current: '{{step}}: now',
+    upcoming: '{{step}}: not yet',
+    failed: '{{step}}: stopped here',
+  },
+  progress: {
+    waitingForServer: {
+      title: 'Waiting for the server',
+      message:
+        'Saved on this phone. It goes by itself when you’re online and the app is open.',
+    },
+    waitingForAccounting: {
+      title: 'Waiting for accounting',
+      message:
+        'The server has this order and will pass it on. You can close the app.',
+    },
+    waitingForDocument: {
+      title: 'Accounting has this order',
+      message: 'The document number appears once it is accepted.',
+    },
+    cancelling: {
+      title: 'Cancellation requested',
+      message:
+        'The order is cancelled once the server confirms that accounting hasn’t taken it.',
+    },
+    refusedByAccounting: 'Accounting refused this order',
+    refusedByServer: 'The server didn’t take this order',
+    unsentCorrection: 'Your changes are saved but not sent yet.',
+    tryNow: 'Try now',
+  },
+  notices: {
+    editKeptAsDraft:
+      'Someone else changed this order first. Your changes were kept as a new draft.',
+    cancelTooLate:
+      'It was too late to cancel: accounting already has this order.',
+    cancelRejected: 'The server didn’t allow cancelling this order.',
+    openDraft: 'Open the draft',
+    dismiss: 'Got it',
+  },
+};

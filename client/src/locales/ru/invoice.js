@@ -1,0 +1,27 @@
+export const invoice = {
+  title: 'Накладная',
+  documentName: 'Накладная {{number}}',
+  date: 'Дата',
+  deliveryDate: 'Доставка',
+  externalDocNo: 'Документ в учёте',
+  seller: 'Поставщик',
+  buyer: 'Покупатель',
+  taxId: 'ИНН {{taxId}}',
+  draftNotice: 'Черновик с временным номером. Заказ ещё не оформлен.',
+  temporaryNotice:
+    'Временный номер. Постоянный будет присвоен после получения заказа.',
+  columns: {
+    index: '№',
+    name: 'Товар',
+    sku: 'Артикул',
+    quantity: 'Кол-во',
+    price: 'Цена',
+    sum: 'Сумма',
+  },
+  total: 'Итого',
+  externalTotal: 'Итого в учёте',
+  comment: 'Комментарий: {{comment}}',
+  issuedBy: 'Отпустил',
+  receivedBy: 'Получил',
+  page: '{{number}} · Страница {{page}} из {{pageCount}}',
+};

@@ -1,0 +1,108 @@
+export const orders = {
+  statuses: {
+    draft: 'Черновик',
+    queued: 'В очереди',
+    sent: 'Отправлен',
+    accepted: 'Принят',
+    error: 'Ошибка',
+    cancelled: 'Отменён',
+  },
+  itemCount_one: '{{count}} позиция',
+  itemCount_few: '{{count}} позиции',
+  itemCount_many: '{{count}} позиций',
+  itemCount_other: '{{count}} позиции',
+  items: 'Позиции · {{lineCount}}',
+  total: 'Итого',
+  newOrder: 'Новый заказ',
+  unknownClient: 'Клиента нет на телефоне',
+  stepper: {
+    decrease: 'Меньше: {{name}}',
+    increase: 'Больше: {{name}}',
+    quantity: 'Количество, {{name}}: {{quantity}}',
+  },
+  list: {
+    title: 'Заказы',
+    search: 'Клиент или номер',
+    status: 'Статус',
+    all: 'Все',
+    dates: 'Период',
+    rep: 'Представитель',
+    allReps: 'Все сотрудники',
+    removeFilter: 'Убрать фильтр: {{filter}}',
+    orderCount_one: '{{count}} заказ',
+    orderCount_few: '{{count}} заказа',
+    orderCount_many: '{{count}} заказов',
+    orderCount_other: '{{count}} заказа',
+    emptyTitle: 'Оформите первый заказ',
+    emptyMessage:
+      'Выберите клиента, добавьте товары и отправьте. Это работает и без сети.',
+    loadingHistory: 'Прошлые заказы ещё загружаются.',
+    offline: 'Нет сети · данные на {{time}}',
+    cancelling: 'Запрошена отмена',
+  },
+  detail: {
+    title: 'Заказ',
+    temporaryNumber: 'Временный номер',
+    date: 'Оформлен',
+    rep: 'Представитель',
+    delivery: 'Доставка',
+    externalDocNo: 'Документ в учёте',
+    externalTotal: 'Итого в учёте',
+    externalTotalHint: 'Может отличаться из-за налога или округления.',
+    comment: 'Комментарий',
+    share: 'Накладная',
+    edit: 'Изменить',
+    repeat: 'Повторить',
+    repeatHint: 'Новый заказ с теми же позициями по сегодняшним ценам',
+    cancel: 'Отменить заказ',
+    cancelTitle: 'Отменить заказ {{number}}?',
+    cancelMessage:
+      'Он останется в списке как отменённый. Вернуть его будет нельзя.',
+    cancelStockMessage: 'Товары вернутся на склад. Вернуть заказ будет нельзя.',
+    keepOrder: 'Оставить заказ',
+    missingTitle: 'Этого заказа больше нет',
+    missingMessage: 'Черновик удаляется, когда в нём ничего не остаётся.',
+    noCompanyName:
+      'Укажите название компании, чтобы оно печаталось в накладных.',
+  },
+  steps: {
+    refused: 'Отклонён',
+    done: '{{step}}: выполнено',
+    current: '{{step}}: сейчас',
+    upcoming: '{{step}}: ещё нет',
+    failed: '{{step}}: остановлен здесь',
+  },
+  progress: {
+    waitingForServer: {
+      title: 'Ожидает отправки на сервер',
+      message:
+        'Заказ сохранён на телефоне. Он уйдёт сам, когда появится сеть и приложение будет открыто.',
+    },
+    waitingForAccounting: {
+      title: 'Ожидает передачи в учёт',
+      message:
+        'Заказ уже на сервере, и тот передаст его в учёт. Приложение можно закрыть.',
+    },
+    waitingForDocument: {
+      title: 'Заказ передан в учёт',
+      message: 'Номер документа появится, когда заказ примут.',
+    },
+    cancelling: {
+      title: 'Запрошена отмена',
+      message:
+        'Заказ отменится, когда сервер подтвердит, что учёт его не принял.',
+    },
+    refusedByAccounting: 'Учёт отклонил заказ',
+    refusedByServer: 'Сервер не принял заказ',
+    unsentCorrection: 'Изменения сохранены, но ещё не отправлены.',
+    tryNow: 'Отправить сейчас',
+  },
+  notices: {
+    editKeptAsDraft:
+      'Кто-то изменил этот заказ раньше. Ваши правки сохранены в новом черновике.',
+    cancelTooLate: 'Отменить не удалось: заказ уже в учёте.',
+    cancelRejected: 'Сервер не разрешил отменить этот заказ.',
+    openDraft: 'Открыть черновик',
+    dismiss: 'Понятно',
+  },
+};
