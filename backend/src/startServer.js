@@ -6,6 +6,7 @@ import {createApp} from './app.js';
 import {createDatabase, migrateDatabase} from './config/database.js';
 import {createLogger} from './config/logger.js';
 import {startJobs} from './jobs/startJobs.js';
+import {serveEvents} from './realtime/eventSocket.js';
 import {StartupError} from './utils/StartupError.js';
 
 /** Longer than the 60 s after which common proxies drop an idle connection. */
@@ -73,6 +74,7 @@ export async function startServer(config) {
   try {
     const httpServer = createHttpServer(createApp(context), config.tls);
     await migrateDatabase(database, config.databaseUrl);
+    stopFunctions.push(await serveEvents(context, httpServer));
     const url = await listen(httpServer, config);
     stopFunctions.push(() => closeHttpServer(httpServer));
     if (config.areJobsEnabled !== false) {

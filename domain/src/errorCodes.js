@@ -1,7 +1,6 @@
 /** Every `error.code` of the HTTP API, with its HTTP status. */
 export const ERROR_STATUSES = {
   MALFORMED_REQUEST: 400,
-  INVALID_CURSOR: 400,
   UNAUTHENTICATED: 401,
   INVALID_CREDENTIALS: 401,
   USER_DEACTIVATED: 403,

@@ -8,8 +8,7 @@ export async function runCommand(command) {
   } catch (error) {
     const isExpected =
       error instanceof StartupError ||
-      error instanceof ApiError ||
-      error.code?.startsWith('ERR_PARSE_ARGS');
+      error instanceof ApiError;
     console.error(isExpected ? error.message : error.stack);
     process.exitCode = 1;
   }

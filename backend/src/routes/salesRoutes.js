@@ -1,0 +1,17 @@
+import {Router} from 'express';
+import {putClient, putClientLocation} from '../controllers/clientController.js';
+import {postOrder, postOrderCancel} from '../controllers/orderController.js';
+import {putPlan} from '../controllers/planController.js';
+import {postCheckIn, putRoute} from '../controllers/routeController.js';
+import {getSync} from '../controllers/syncController.js';
+import {requireSupervisor} from '../middleware/access.js';
+
+export const salesRouter = Router()
+  .get('/sync', getSync)
+  .post('/orders', postOrder)
+  .post('/orders/:id/cancel', postOrderCancel)
+  .put('/clients/:id', putClient)
+  .put('/clients/:id/location', requireSupervisor, putClientLocation)
+  .post('/checkins', postCheckIn)
+  .put('/routes/:id', requireSupervisor, putRoute)
+  .put('/plans/:id', requireSupervisor, putPlan);
