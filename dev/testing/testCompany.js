@@ -5,7 +5,10 @@ import {
 } from '@routebook/domain';
 import argon2 from 'argon2';
 import {insertCompany} from '../../backend/src/models/companyModel.js';
-import {withCompanyLock} from '../../backend/src/models/revisionModel.js';
+import {
+  updateSyncedRow,
+  withCompanyLock,
+} from '../../backend/src/models/revisionModel.js';
 import {openSession} from '../../backend/src/services/sessionService.js';
 import {createApiClient} from './testServer.js';
 
@@ -22,6 +25,13 @@ export function insertRows({database}, companyId, table, rows) {
         rows.map(row => ({companyId, id: createId(), ...row})),
       )
       .returning('*'),
+  );
+}
+
+/** Changes a stored row as a job would, with a new revision. */
+export function updateRow({database}, table, row, changes) {
+  return withCompanyLock(database, row.companyId, transaction =>
+    updateSyncedRow(transaction, table, row, changes),
   );
 }
 

@@ -1,4 +1,8 @@
-import {currencySchema, emailSchema, requiredTextSchema} from '@routebook/domain';
+import {
+  currencySchema,
+  emailSchema,
+  requiredTextSchema,
+} from '@routebook/domain';
 import {z} from 'zod';
 import {createCompany} from '../services/companyService.js';
 import {runDatabaseCommand} from './runDatabaseCommand.js';

@@ -7,8 +7,7 @@ export async function runCommand(command) {
     await command();
   } catch (error) {
     const isExpected =
-      error instanceof StartupError ||
-      error instanceof ApiError;
+      error instanceof StartupError || error instanceof ApiError;
     console.error(isExpected ? error.message : error.stack);
     process.exitCode = 1;
   }

@@ -1,5 +1,14 @@
-import {activationSchema, loginSchema, passwordChangeSchema} from '@routebook/domain';
-import {activateUser, changePassword, logIn, logOut} from '../services/authService.js';
+import {
+  activationSchema,
+  loginSchema,
+  passwordChangeSchema,
+} from '@routebook/domain';
+import {
+  activateUser,
+  changePassword,
+  logIn,
+  logOut,
+} from '../services/authService.js';
 import {parseInput} from '../utils/ApiError.js';
 
 export async function postLogin(request, response) {

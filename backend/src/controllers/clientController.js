@@ -12,5 +12,7 @@ export async function putClient(request, response) {
 export async function putClientLocation(request, response) {
   const id = parsePathId(request);
   const location = parseInput(clientLocationSchema, request.body);
-  response.json(await saveClientLocation(request.context, request.user, id, location));
+  response.json(
+    await saveClientLocation(request.context, request.user, id, location),
+  );
 }

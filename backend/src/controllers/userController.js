@@ -1,5 +1,9 @@
 import {newUserSchema, userChangeSchema} from '@routebook/domain';
-import {changeUser, inviteUser, renewInvitation} from '../services/userService.js';
+import {
+  changeUser,
+  inviteUser,
+  renewInvitation,
+} from '../services/userService.js';
 import {parseInput} from '../utils/ApiError.js';
 import {parsePathId} from './parsePathId.js';
 

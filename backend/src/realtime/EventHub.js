@@ -26,7 +26,8 @@ export class EventHub {
   add({socket, user, authorization}) {
     const {companyId} = user;
     const subscriber = {socket, user, authorization, isResponsive: true};
-    const subscribers = this.#subscribersByCompanyId.get(companyId) ?? new Set();
+    const subscribers =
+      this.#subscribersByCompanyId.get(companyId) ?? new Set();
     this.#subscribersByCompanyId.set(companyId, subscribers.add(subscriber));
 
     socket.on('pong', () => {

@@ -1,7 +1,11 @@
 import {Router} from 'express';
 import {postLogout, putPassword} from '../controllers/authController.js';
 import {patchCompany} from '../controllers/companyController.js';
-import {patchUser, postInvitation, postUser} from '../controllers/userController.js';
+import {
+  patchUser,
+  postInvitation,
+  postUser,
+} from '../controllers/userController.js';
 import {requireAdmin} from '../middleware/access.js';
 
 export const accountRouter = Router()

@@ -3,8 +3,8 @@ import {
   getEditableClientFields,
   isOwnedByAccounting,
 } from '@routebook/domain';
+import {enqueueForwarding} from '../jobs/jobQueue.js';
 import {publishEvent} from '../models/eventModel.js';
-import {scheduleForwarding} from '../models/jobModel.js';
 import {
   findRecord,
   getAttemptReset,
@@ -18,7 +18,7 @@ import {serializeClient} from './serializers.js';
 async function announceClient(transaction, client) {
   const {companyId} = client;
   if (client.syncState === 'pending') {
-    await scheduleForwarding(transaction, companyId);
+    await enqueueForwarding(transaction, companyId);
   }
   await publishEvent(transaction, {companyId, type: 'catalog'});
   return client;
@@ -59,7 +59,11 @@ export function saveClient({database}, {companyId}, id, edit) {
     const stored = await findRecord(transaction, 'clients', companyId, id);
     return serializeClient(
       stored
-        ? await updateClient(transaction, stored, getClientChanges(stored, edit))
+        ? await updateClient(
+            transaction,
+            stored,
+            getClientChanges(stored, edit),
+          )
         : await createClient(transaction, {...edit, companyId, id}),
     );
   });

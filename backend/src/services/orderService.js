@@ -1,6 +1,6 @@
 import {canTransition, hasSameOrderContent} from '@routebook/domain';
+import {enqueueForwarding} from '../jobs/jobQueue.js';
 import {publishEvent} from '../models/eventModel.js';
-import {scheduleForwarding} from '../models/jobModel.js';
 import {
   findUploadReferences,
   insertNumberedOrder,
@@ -24,7 +24,7 @@ function createConflictError(order, reason) {
 async function announceOrder(transaction, order) {
   const {companyId, repId} = order;
   if (order.status !== 'cancelled') {
-    await scheduleForwarding(transaction, companyId);
+    await enqueueForwarding(transaction, companyId);
   }
   await publishEvent(transaction, {companyId, type: 'order', repId});
   return order;

@@ -43,7 +43,12 @@ function announceUser(transaction, {companyId, id}) {
 
 /** Updates a user under the company's lock, and rechecks their open sockets. */
 export async function updateUserAccess(transaction, user, changes) {
-  const updatedUser = await updateSyncedRow(transaction, 'users', user, changes);
+  const updatedUser = await updateSyncedRow(
+    transaction,
+    'users',
+    user,
+    changes,
+  );
   await publishAccessChange(transaction, updatedUser);
   await announceUser(transaction, updatedUser);
   return updatedUser;
@@ -59,7 +64,10 @@ export async function addInvitedUser(transaction, companyId, fields) {
     companyId,
   });
   if (!user) {
-    throw new ApiError('EMAIL_TAKEN', `${fields.email} already has an account.`);
+    throw new ApiError(
+      'EMAIL_TAKEN',
+      `${fields.email} already has an account.`,
+    );
   }
   await announceUser(transaction, user);
   return {user: serializeUser(user), invitationCode};

@@ -6,6 +6,7 @@ import {
   dateSchema,
   hasUniqueValues,
   idSchema,
+  instantSchema,
   makeOptional,
   optionalTextSchema,
   priceSchema,
@@ -35,4 +36,10 @@ export const orderUploadSchema = orderContentSchema.extend({
   version: createIntegerSchema(0),
   date: dateSchema,
   temporaryNumber: optionalTextSchema,
+  createdAt: makeOptional(instantSchema),
+});
+
+/** The body of `POST /orders/:id/cancel`. */
+export const orderCancelSchema = z.object({
+  order: makeOptional(orderUploadSchema),
 });
