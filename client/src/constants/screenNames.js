@@ -32,6 +32,7 @@ export const SCREENS = {
   clientEdit: 'ClientEdit',
   product: 'Product',
   productEdit: 'ProductEdit',
+  archive: 'Archive',
 
   // Routes and plans
   route: 'Route',

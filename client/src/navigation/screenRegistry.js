@@ -3,6 +3,8 @@ import * as screens from '../screens';
 
 /** In display order: Home, Orders, Goods, Clients, Settings. */
 export const SALES_TABS = [
+  {name: SCREENS.goods, component: screens.GoodsScreen},
+  {name: SCREENS.clients, component: screens.ClientsScreen},
   {name: SCREENS.settings, component: screens.SettingsScreen},
 ];
 
@@ -13,6 +15,11 @@ export const SUPERVISOR_TABS = [
 
 /** Screens that open over the tabs of either area. */
 export const STACK_SCREENS = [
+  {name: SCREENS.client, component: screens.ClientScreen},
+  {name: SCREENS.clientEdit, component: screens.ClientEditScreen},
+  {name: SCREENS.product, component: screens.ProductCardScreen},
+  {name: SCREENS.productEdit, component: screens.ProductEditScreen},
+  {name: SCREENS.archive, component: screens.ArchiveScreen},
   {name: SCREENS.companyEdit, component: screens.CompanyEditScreen},
   {name: SCREENS.passwordChange, component: screens.PasswordChangeScreen},
   {name: SCREENS.rejectedChanges, component: screens.RejectedChangesScreen},

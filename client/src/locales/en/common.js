@@ -24,6 +24,8 @@ export const common = {
   states: {
     loading: 'Loading',
     errorTitle: 'This didn’t load',
+    missingTitle: 'Not on this phone',
+    missingMessage: 'It may arrive with the next sync.',
     noResultsTitle: 'Nothing found',
     noResultsMessage: 'Check the spelling or change the filters.',
     clearFilters: 'Clear filters',

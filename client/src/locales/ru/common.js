@@ -24,6 +24,8 @@ export const common = {
   states: {
     loading: 'Загрузка',
     errorTitle: 'Не удалось загрузить',
+    missingTitle: 'Этой записи нет на телефоне',
+    missingMessage: 'Она может появиться после синхронизации.',
     noResultsTitle: 'Ничего не найдено',
     noResultsMessage: 'Проверьте написание или измените фильтры.',
     clearFilters: 'Сбросить фильтры',

@@ -1,0 +1,67 @@
+export const goods = {
+  outOfStock: 'Out of stock',
+  scan: 'Scan a barcode',
+  offline: 'Offline',
+  fromAccounting: 'From accounting, as of {{time}}',
+  fields: {
+    name: 'Name',
+    sku: 'SKU',
+    unit: 'Unit',
+    price: 'Price',
+    group: 'Group',
+    barcode: 'Barcode',
+    balance: 'Balance',
+  },
+  list: {
+    asOf: 'Stock and prices as of {{time}}',
+    search: 'Name, SKU or barcode',
+    allGroups: 'All groups',
+    includeZeroStock: 'Include zero stock',
+    saveAsDefault: 'Save as default',
+    filterSaved: 'Goods will open with this filter',
+    unknownCode: 'No product has this barcode',
+    new: 'New product',
+    add: 'Add product',
+    import: 'Import from a spreadsheet',
+    emptyTitle: 'Add your first product',
+    emptyMessage:
+      'Keep your goods here with prices and stock, and every order will update the balance.',
+    notSyncedTitle: 'No goods yet',
+    notSyncedMessage:
+      'Goods, prices and stock come from your company’s accounting, once an admin connects it.',
+    sync: 'Sync now',
+  },
+  product: {
+    title: 'Product',
+    pricePerUnit: 'Price per {{unit}}',
+    negativeBalance:
+      'More went out than came in. Add a receipt, or count what you have.',
+    history: 'Stock history',
+    noMovesTitle: 'No stock moves yet',
+    noMovesMessage: 'Adjust stock to record what you received.',
+  },
+  moves: {
+    receipt: 'Receipt',
+    writeoff: 'Write-off',
+    count: 'Count',
+    order: 'Order {{number}}',
+    cancellation: 'Order {{number}} cancelled',
+  },
+  adjust: {
+    title: 'Adjust stock',
+    reason: 'Reason',
+    quantity: {
+      receipt: 'Quantity received',
+      writeoff: 'Quantity written off',
+      count: 'Quantity counted',
+    },
+    negativeWarning: 'The balance will be below zero.',
+  },
+  edit: {
+    title: 'Edit product',
+    defaultUnit: 'pcs',
+    balanceHint: 'A change is recorded in the stock history as a count.',
+    existingGroups: 'Your groups',
+    saved: 'Product saved',
+  },
+};
