@@ -66,7 +66,7 @@ export function PreviewPage({environment}) {
         <Section title="Test logins, each on its own phone">
           <div className="logins">
             <button aria-pressed={!login} onClick={() => selectPhone('')}>
-              No account <small>Sign in by hand, or free mode</small>
+              No account <small>Sign-in or free mode</small>
             </button>
             {logins.map(candidate => (
               <button

@@ -12,7 +12,7 @@ export function SystemBars({controls}) {
   return (
     <div className="system-bars" aria-hidden>
       <div className="status-bar">
-        <span>{format(new Date(), 'H:mm')}</span>
+        <span>{format(new Date(), 'HH:mm')}</span>
         {[...iconNames, 'battery'].map(name => (
           <MaterialDesignIcons
             key={name}

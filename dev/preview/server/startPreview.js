@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import http from 'node:http';
 import express from 'express';
 import {build, createServer, preview} from 'vite';
 import {PREVIEW_BASE_PATH, TOOLS_PATH} from '../paths.js';
@@ -41,6 +43,28 @@ function createToolsPlugin({pdfPrinter, environment, onAccountingBehavior}) {
   };
 }
 
+/** With a server of its own, Vite would exit on SIGTERM before the API stops. */
+async function serveSources(config, {port, proxy}) {
+  const httpServer = http.createServer();
+  const vite = await createServer({
+    ...config,
+    server: {
+      proxy,
+      middlewareMode: {server: httpServer},
+      hmr: {server: httpServer},
+    },
+  });
+  httpServer.on('request', vite.middlewares);
+  await once(httpServer.listen(port, HOST), 'listening');
+  return {
+    httpServer,
+    async close() {
+      await vite.close();
+      httpServer.close().closeAllConnections();
+    },
+  };
+}
+
 export async function buildPreview(buildDirectory) {
   await build(createViteConfig({isDevelopment: false, buildDirectory}));
 }
@@ -66,24 +90,15 @@ export async function startPreview({
     onAccountingBehavior,
   });
   const apiProxy = {target: apiUrl, ws: true, bypass: moveTokenToHeader};
-  const serverOptions = {
-    host: HOST,
-    port,
-    strictPort: true,
-    proxy: apiUrl && {[API_PATH_PATTERN]: apiProxy},
-  };
-  const config = {
-    ...createViteConfig({
-      isDevelopment,
-      buildDirectory,
-      plugins: [toolsPlugin],
-    }),
-    server: serverOptions,
-    preview: serverOptions,
-  };
+  const config = createViteConfig({
+    isDevelopment,
+    buildDirectory,
+    plugins: [toolsPlugin],
+  });
+  const proxy = apiUrl && {[API_PATH_PATTERN]: apiProxy};
   const server = isDevelopment
-    ? await (await createServer(config)).listen()
-    : await preview(config);
+    ? await serveSources(config, {port, proxy})
+    : await preview({...config, preview: {host: HOST, port, proxy}});
 
   return {
     url: `http://${HOST}:${server.httpServer.address().port}`,
