@@ -49,6 +49,7 @@ export * from './SegmentedControl/SegmentedControl';
 export * from './Skeleton/Skeleton';
 export * from './StatTile/StatTile';
 export * from './StatusBadge/StatusBadge';
+export * from './SubmitButton/SubmitButton';
 export * from './SwitchRow/SwitchRow';
 export * from './TabBar/TabBar';
 export * from './TextField/TextField';

@@ -4,15 +4,26 @@ import {useForm} from 'react-hook-form';
 /**
  * react-hook-form on a zod `schema`. `submit()` passes valid values to
  * `onSubmit`. If that throws VALIDATION_FAILED, each problem shows beside its
- * field; any other error is thrown again.
+ * field, as does an error whose code `fieldsByErrorCode` maps to a field. Any
+ * other error is thrown again.
  */
-export function useSchemaForm({schema, defaultValues, onSubmit}) {
+export function useSchemaForm({
+  schema,
+  defaultValues,
+  fieldsByErrorCode = {},
+  onSubmit,
+}) {
   const form = useForm({resolver: zodResolver(schema), defaultValues});
 
   const submit = form.handleSubmit(async values => {
     try {
       await onSubmit(values);
     } catch (error) {
+      const errorField = fieldsByErrorCode[error.code];
+      if (errorField) {
+        form.setError(errorField, {cause: error}, {shouldFocus: true});
+        return;
+      }
       const problems = error.code === 'VALIDATION_FAILED' ? error.details : [];
       const fieldProblems = problems.filter(
         ({field}) => field in defaultValues,

@@ -1,4 +1,5 @@
 import {reaction} from 'mobx';
+import {AdminStore} from './admin/AdminStore';
 import {CatalogStore} from './catalog/CatalogStore';
 import {ClientStore} from './client/ClientStore';
 import {CompanyStore} from './company/CompanyStore';
@@ -9,6 +10,7 @@ import {SyncStore} from './sync/SyncStore';
 export async function createStores(session) {
   const stores = {
     database: session.database,
+    adminStore: new AdminStore(session),
     catalogStore: new CatalogStore(session),
     clientStore: new ClientStore(session),
     companyStore: new CompanyStore(session),

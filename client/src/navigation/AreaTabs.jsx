@@ -2,9 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {TabBar} from '../components';
 import {SCREENS} from '../constants';
-import {useStores} from '../hooks/useStores';
+import {AlertBar} from './AlertBar';
 import {SALES_TABS, SUPERVISOR_TABS} from './screenRegistry';
-import {SyncAlertBar} from './SyncAlertBar';
 
 const Tabs = createBottomTabNavigator();
 
@@ -24,17 +23,14 @@ const TAB_APPEARANCES = {
   [SCREENS.settings]: {titleKey: 'common.tabs.settings', icon: 'cog'},
 };
 
-function BottomBars(tabBarProps) {
-  const {syncStore} = useStores();
+function renderBottomBars(tabBarProps) {
   return (
     <>
-      {syncStore && <SyncAlertBar />}
+      <AlertBar />
       <TabBar {...tabBarProps} />
     </>
   );
 }
-
-const renderBottomBars = tabBarProps => <BottomBars {...tabBarProps} />;
 
 function AreaTabs({tabs}) {
   const {t} = useTranslation();

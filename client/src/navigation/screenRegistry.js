@@ -20,7 +20,12 @@ export const STACK_SCREENS = [
   {name: SCREENS.product, component: screens.ProductCardScreen},
   {name: SCREENS.productEdit, component: screens.ProductEditScreen},
   {name: SCREENS.archive, component: screens.ArchiveScreen},
+  {name: SCREENS.accounting, component: screens.AccountingScreen},
+  {name: SCREENS.accountingEdit, component: screens.AccountingEditScreen},
   {name: SCREENS.companyEdit, component: screens.CompanyEditScreen},
   {name: SCREENS.passwordChange, component: screens.PasswordChangeScreen},
   {name: SCREENS.rejectedChanges, component: screens.RejectedChangesScreen},
+  {name: SCREENS.user, component: screens.UserScreen},
+  {name: SCREENS.userInvite, component: screens.UserInviteScreen},
+  {name: SCREENS.users, component: screens.UserListScreen},
 ];

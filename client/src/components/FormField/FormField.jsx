@@ -2,7 +2,7 @@ import {useController} from 'react-hook-form';
 import {getErrorText, getValidationText} from '../../utils';
 import {TextField} from '../TextField/TextField';
 
-/** `cause` is a thrown error that `useFormSubmit` assigned to the field. */
+/** `cause` is a thrown error that `useSchemaForm` assigned to the field. */
 function getFieldErrorText({cause, message}) {
   return cause ? getErrorText(cause) : getValidationText(message);
 }

@@ -1,3 +1,4 @@
+export {admin} from './admin';
 export {archive} from './archive';
 export {auth} from './auth';
 export {clients} from './clients';

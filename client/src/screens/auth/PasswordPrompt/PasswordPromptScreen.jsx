@@ -1,19 +1,17 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {loginSchema} from '@routebook/domain';
 import {observer} from 'mobx-react-lite';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  ActionButton,
   EmptyListView,
-  ErrorBanner,
   FormField,
   LinkButton,
   ScreenContainer,
   ScreenHeader,
+  SubmitButton,
   ThemedText,
 } from '../../../components';
-import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useSignOut} from '../../../hooks/useSignOut';
 import {useSessionStore, useStores} from '../../../hooks/useStores';
 
@@ -27,33 +25,27 @@ export const PasswordPromptScreen = observer(function PasswordPromptScreen({
   const sessionStore = useSessionStore();
   const {companyStore} = useStores();
   const signOut = useSignOut();
-  const form = useForm({
-    resolver: zodResolver(passwordSchema),
+  const form = useSchemaForm({
+    schema: passwordSchema,
     defaultValues: {password: ''},
-  });
-  const {submit, isSubmitting, error} = useFormSubmit(
-    form,
-    async ({password}) => {
+    fieldsByErrorCode: {INVALID_CREDENTIALS: 'password'},
+    onSubmit: async ({password}) => {
       await sessionStore.confirmPassword(password);
       if (navigation.isFocused()) {
         navigation.goBack();
       }
     },
-    {INVALID_CREDENTIALS: 'password'},
-  );
+  });
+  const submission = useAsyncAction(form.submit);
 
   return (
     <ScreenContainer
       header={<ScreenHeader title={t('auth.passwordPrompt.title')} />}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <ActionButton
-            label={t('auth.passwordPrompt.action')}
-            isBusy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t('auth.passwordPrompt.action')}
+          submission={submission}
+        />
       }>
       <EmptyListView
         isCompact
@@ -72,7 +64,7 @@ export const PasswordPromptScreen = observer(function PasswordPromptScreen({
         label={t('auth.fields.password')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.run}
       />
       <ThemedText variant="caption" color="secondary">
         {t('auth.passwordPrompt.forgotten')}

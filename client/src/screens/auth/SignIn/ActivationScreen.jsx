@@ -1,12 +1,11 @@
 import {activationSchema, MIN_PASSWORD_LENGTH} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {
-  ActionButton,
   EmptyListView,
-  ErrorBanner,
   FormField,
   ScreenContainer,
   ScreenHeader,
+  SubmitButton,
 } from '../../../components';
 import {useSessionStore} from '../../../hooks/useStores';
 import {ServerAddressField} from './ServerAddress';
@@ -15,7 +14,7 @@ import {useServerForm} from './useServerForm';
 export function ActivationScreen({route}) {
   const {t} = useTranslation();
   const sessionStore = useSessionStore();
-  const {form, submit, isSubmitting, error} = useServerForm({
+  const {form, submission} = useServerForm({
     schema: activationSchema,
     defaultValues: {...route.params, invitationCode: '', password: ''},
     authenticate: invitation => sessionStore.activate(invitation),
@@ -25,14 +24,10 @@ export function ActivationScreen({route}) {
     <ScreenContainer
       header={<ScreenHeader title={t('auth.activation.title')} />}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <ActionButton
-            label={t('auth.activation.action')}
-            isBusy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t('auth.activation.action')}
+          submission={submission}
+        />
       }>
       <EmptyListView
         isCompact
@@ -61,7 +56,7 @@ export function ActivationScreen({route}) {
         hint={t('auth.fields.passwordHint', {minimum: MIN_PASSWORD_LENGTH})}
         autoComplete="new-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.run}
       />
     </ScreenContainer>
   );

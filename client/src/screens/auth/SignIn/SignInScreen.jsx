@@ -24,7 +24,7 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
   const sessionStore = useSessionStore();
   const {serverUrl} = sessionStore;
   const [isServerEditable, setIsServerEditable] = useState(!serverUrl);
-  const {form, submit, isSubmitting, error} = useServerForm({
+  const {form, submission} = useServerForm({
     schema: loginSchema,
     defaultValues: {
       serverAddress: formatServerUrl(serverUrl ?? ''),
@@ -81,16 +81,16 @@ export const SignInScreen = observer(function SignInScreen({navigation}) {
         label={t('auth.fields.password')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.run}
       />
       <ErrorBanner
-        error={form.formState.isSubmitted ? error : sessionStore.error}
+        error={form.formState.isDirty ? submission.error : sessionStore.error}
       />
       <View style={styles.actions}>
         <ActionButton
           label={t('auth.signIn.action')}
-          isBusy={isSubmitting}
-          onPress={submit}
+          isBusy={submission.isPending}
+          onPress={submission.run}
         />
         <LinkButton
           label={t('auth.signIn.invitation')}

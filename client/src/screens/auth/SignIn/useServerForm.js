@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {requiredTextSchema} from '@routebook/domain';
-import {useForm} from 'react-hook-form';
-import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useSessionStore} from '../../../hooks/useStores';
 
 const FIELDS_BY_ERROR_CODE = {
@@ -13,17 +12,14 @@ const FIELDS_BY_ERROR_CODE = {
 /** A form of `schema` and a `serverAddress`, to which `authenticate` goes. */
 export function useServerForm({schema, defaultValues, authenticate}) {
   const sessionStore = useSessionStore();
-  const form = useForm({
-    resolver: zodResolver(schema.extend({serverAddress: requiredTextSchema})),
+  const form = useSchemaForm({
+    schema: schema.extend({serverAddress: requiredTextSchema}),
     defaultValues,
-  });
-  const submission = useFormSubmit(
-    form,
-    ({serverAddress, ...credentials}) => {
+    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
+    onSubmit: ({serverAddress, ...credentials}) => {
       sessionStore.setServerAddress(serverAddress);
       return authenticate(credentials);
     },
-    FIELDS_BY_ERROR_CODE,
-  );
-  return {form, ...submission};
+  });
+  return {form, submission: useAsyncAction(form.submit)};
 }

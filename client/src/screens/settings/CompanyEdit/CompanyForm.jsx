@@ -1,21 +1,20 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {companySchema} from '@routebook/domain';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  ActionButton,
   Banner,
-  ErrorBanner,
   FormField,
   ScreenContainer,
   SectionHeader,
   showToast,
+  SubmitButton,
   useDiscardGuard,
 } from '../../../components';
 import {SPACING} from '../../../constants';
-import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useStores} from '../../../hooks/useStores';
 
 const FIELDS_BY_ERROR_CODE = {
@@ -45,7 +44,13 @@ export function CompanyForm({header, defaultValues}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {companyStore} = useStores();
-  const form = useForm({resolver: zodResolver(companySchema), defaultValues});
+  const form = useSchemaForm({
+    schema: companySchema,
+    defaultValues,
+    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
+    onSubmit: saveCompany,
+  });
+  const submission = useAsyncAction(form.submit);
   const {isDirty, dirtyFields} = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
@@ -60,11 +65,6 @@ export function CompanyForm({header, defaultValues}) {
     navigation.goBack();
   }
 
-  const {submit, isSubmitting, error} = useFormSubmit(
-    form,
-    saveCompany,
-    FIELDS_BY_ERROR_CODE,
-  );
   const getFieldProps = name => ({
     control: form.control,
     name,
@@ -75,14 +75,10 @@ export function CompanyForm({header, defaultValues}) {
     <ScreenContainer
       header={header}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <ActionButton
-            label={t('common.actions.save')}
-            isBusy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t('common.actions.save')}
+          submission={submission}
+        />
       }>
       <FormField {...getFieldProps('name')} autoCapitalize="words" />
       <FormField {...getFieldProps('taxId')} kind="code" />

@@ -1,47 +1,39 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {MIN_PASSWORD_LENGTH, passwordChangeSchema} from '@routebook/domain';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  ActionButton,
-  ErrorBanner,
   FormField,
   ScreenContainer,
   ScreenHeader,
   showToast,
+  SubmitButton,
 } from '../../../components';
-import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useSessionStore} from '../../../hooks/useStores';
 
 export function PasswordChangeScreen({navigation}) {
   const {t} = useTranslation();
   const sessionStore = useSessionStore();
-  const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+  const form = useSchemaForm({
+    schema: passwordChangeSchema,
     defaultValues: {currentPassword: '', newPassword: ''},
-  });
-  const {submit, isSubmitting, error} = useFormSubmit(
-    form,
-    async passwords => {
+    fieldsByErrorCode: {WRONG_PASSWORD: 'currentPassword'},
+    onSubmit: async passwords => {
       await sessionStore.changePassword(passwords);
       showToast(t('settings.password.saved'));
       navigation.goBack();
     },
-    {WRONG_PASSWORD: 'currentPassword'},
-  );
+  });
+  const submission = useAsyncAction(form.submit);
 
   return (
     <ScreenContainer
       header={<ScreenHeader title={t('settings.password.title')} />}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <ActionButton
-            label={t('common.actions.save')}
-            isBusy={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          label={t('common.actions.save')}
+          submission={submission}
+        />
       }>
       <FormField
         control={form.control}
@@ -63,7 +55,7 @@ export function PasswordChangeScreen({navigation}) {
         hint={t('auth.fields.passwordHint', {minimum: MIN_PASSWORD_LENGTH})}
         autoComplete="new-password"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.run}
       />
     </ScreenContainer>
   );

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup, SectionHeader} from '../../../components';
 import {SCREENS} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
+import {ACCOUNTING_APPEARANCES} from '../../admin/Accounting/accountingStatuses';
 
 export const CompanySection = observer(function CompanySection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {company} = useStores().companyStore;
+  const {company, isAdmin, isFreeMode} = useStores().companyStore;
 
   return (
     <>
@@ -24,6 +25,22 @@ export const CompanySection = observer(function CompanySection() {
           ].join(' · ')}
           onPress={() => navigation.navigate(SCREENS.companyEdit)}
         />
+        {!isFreeMode && (
+          <ListRow
+            {...ACCOUNTING_APPEARANCES[company.accounting.status]}
+            title={t('admin.accounting.title')}
+            subtitle={t(`admin.statuses.${company.accounting.status}.title`)}
+            onPress={() => navigation.navigate(SCREENS.accounting)}
+          />
+        )}
+        {isAdmin && (
+          <ListRow
+            icon="account-group"
+            title={t('admin.users.title')}
+            subtitle={t('admin.users.subtitle')}
+            onPress={() => navigation.navigate(SCREENS.users)}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -8,10 +8,7 @@ import {SCREENS} from '../constants';
 import {useLiveQuery} from '../hooks/useLiveQuery';
 import {useStores} from '../hooks/useStores';
 
-const STORAGE_ERROR_CODES = ['STORAGE_FULL', 'DATABASE_DAMAGED'];
-
-/** Shows, on every tab, a sync problem that only the user can resolve. */
-export const SyncAlertBar = observer(function SyncAlertBar() {
+const SyncAlert = observer(function SyncAlert() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {syncStore} = useStores();
@@ -30,9 +27,6 @@ export const SyncAlertBar = observer(function SyncAlertBar() {
       />
     );
   }
-  if (STORAGE_ERROR_CODES.includes(syncStore.error?.code)) {
-    return <ErrorBanner error={syncStore.error} style={styles.bar} />;
-  }
   return rejectedChanges.length > 0 ? (
     <Banner
       tone="error"
@@ -41,6 +35,25 @@ export const SyncAlertBar = observer(function SyncAlertBar() {
       style={styles.bar}
     />
   ) : null;
+});
+
+/** Shows, on every tab, a problem that only the user can resolve. */
+export const AlertBar = observer(function AlertBar() {
+  const {t} = useTranslation();
+  const {database, syncStore} = useStores();
+  if (database.storageError) {
+    return (
+      <ErrorBanner
+        error={database.storageError}
+        action={{
+          label: t('common.actions.close'),
+          onPress: () => database.dismissStorageError(),
+        }}
+        style={styles.bar}
+      />
+    );
+  }
+  return syncStore ? <SyncAlert /> : null;
 });
 
 const styles = StyleSheet.create({bar: {borderRadius: 0}});
