@@ -1,8 +1,9 @@
 import {z} from 'zod';
-import {MAX_ORDER_LINE_COUNT} from '../limits.js';
+import {MAX_ORDER_LINE_COUNT, QUANTITY_SCALE} from '../limits.js';
 import {
   createIntegerSchema,
   createListSchema,
+  createQuantitySchema,
   dateSchema,
   hasUniqueValues,
   idSchema,
@@ -19,6 +20,14 @@ const orderLineSchema = z.object({
   qty: quantitySchema,
   price: priceSchema,
 });
+
+/** A typed quantity and price. `qtyDecimals` is the product's, and may be null. */
+export function createLineInputSchema(qtyDecimals) {
+  return z.object({
+    qty: createQuantitySchema({scale: qtyDecimals ?? QUANTITY_SCALE}),
+    price: priceSchema,
+  });
+}
 
 /** What a user enters; a draft must pass this before Send. */
 export const orderContentSchema = z.object({

@@ -11,6 +11,8 @@ function isEmptyDraft({status, lines, comment}) {
 export class DraftWriter {
   /** Why the latest content is not stored, or null. */
   error = null;
+  /** Someone else changed the refused order, so `order` is now a new draft. */
+  hasLostConflict = false;
   isPending = false;
   sentOrder = null;
   mutex = new Mutex();
@@ -25,6 +27,7 @@ export class DraftWriter {
       order: observableRef,
       error: observableRef,
       isStored: observable,
+      hasLostConflict: observable,
     });
   }
 
@@ -89,9 +92,9 @@ export class DraftWriter {
     runInAction(() => {
       this.error = null;
       this.isStored = storedOrder !== null;
-      // Someone else changed the refused order, and the edit is now a new draft.
       if (storedOrder && storedOrder.id !== this.order.id) {
         this.order = storedOrder;
+        this.hasLostConflict = true;
       }
     });
   }

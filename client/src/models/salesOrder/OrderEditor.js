@@ -31,7 +31,7 @@ export class OrderEditor {
   unsentQuantities = {};
   /** Names of the repeated order's products that are no longer sold. */
   omittedNames = [];
-  /** The `{field, code}` that blocked Send, until the next change. */
+  /** The `{code, lineName}` that blocked Send, until the next change. */
   sendProblem = null;
 
   constructor(session, order) {
@@ -245,8 +245,10 @@ export class OrderEditor {
       if (error.code !== 'VALIDATION_FAILED') {
         throw error;
       }
+      const [{field, code}] = error.details;
+      const [, lineIndex] = field.split('.');
       runInAction(() => {
-        this.sendProblem = error.details[0];
+        this.sendProblem = {code, lineName: lineIndex && this.lines[lineIndex].name};
       });
       return null;
     }

@@ -1,0 +1,160 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {
+  Icon,
+  PressableScale,
+  QuantityStepper,
+  ThemedText,
+} from '../../../components';
+import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
+import {formatPrice, formatQuantity} from '../../../utils';
+import {addToOrder} from '../OrderEntry/addToOrder';
+import {formatDueReason} from './usualText';
+
+/** Below this width, in units of text size, the name takes a line of its own. */
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
+
+function StockText({product, stock}) {
+  const {t} = useTranslation();
+  const quantity = formatQuantity(product.balance, product.unit);
+  if (stock.isOutOfStock) {
+    return (
+      <ThemedText variant="captionStrong" color="error">
+        {t('orderEntry.stock.out')}
+      </ThemedText>
+    );
+  }
+  return stock.isShort && !stock.unsentQty ? (
+    <ThemedText variant="captionStrong" color="warning">
+      {t('orderEntry.stock.only', {quantity})}
+    </ThemedText>
+  ) : (
+    quantity
+  );
+}
+
+function Note({color = 'secondary', children}) {
+  const variant = color === 'secondary' ? 'caption' : 'captionStrong';
+  return (
+    <ThemedText variant={variant} color={color}>
+      {children}
+    </ThemedText>
+  );
+}
+
+function ProductNotes({product, price, stock, currency}) {
+  const {t} = useTranslation();
+  const {sku, unit, usual} = product;
+  return (
+    <>
+      <Note>
+        {`${formatPrice(price, currency)} · `}
+        <StockText product={product} stock={stock} />
+      </Note>
+      {!usual && sku ? <Note>{sku}</Note> : null}
+      {usual && (
+        <Note>
+          {t('orderEntry.usual.lastTime', {
+            quantity: formatQuantity(usual.lastQty, unit),
+            price: formatPrice(usual.lastPrice, currency),
+          })}
+        </Note>
+      )}
+      {usual?.intervalDays ? (
+        <Note color={usual.isDue ? 'success' : 'secondary'}>
+          {formatDueReason(usual)}
+        </Note>
+      ) : null}
+      {stock.unsentQty && (
+        <Note color={stock.isShort ? 'warning' : 'secondary'}>
+          {t('orderEntry.stock.unsent', {
+            unsent: formatQuantity(stock.unsentQty),
+            balance: formatQuantity(product.balance, unit),
+          })}
+        </Note>
+      )}
+    </>
+  );
+}
+
+/** A product with its stepper. Its quantity lives in `editor`, not in the row. */
+export const PickerRow = observer(function PickerRow({
+  editor,
+  product,
+  currency,
+  onType,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const line = editor.findLine(product.id);
+  const initialQty = product.usual?.usualQty ?? '1';
+  const typeQuantity = () => onType({line, product, field: 'qty'});
+  const title = (
+    <ThemedText variant="rowTitle" numberOfLines={3}>
+      {product.name}
+    </ThemedText>
+  );
+
+  return (
+    <View style={styles.row}>
+      {isStacked && title}
+      <View style={styles.columns}>
+        <PressableScale
+          pressedScale={0.985}
+          onPress={typeQuantity}
+          style={styles.texts}>
+          {!isStacked && title}
+          <ProductNotes
+            product={product}
+            price={line?.price ?? product.price}
+            stock={editor.getStock(product, line?.qty ?? '0')}
+            currency={currency}
+          />
+        </PressableScale>
+        {line ? (
+          <QuantityStepper
+            name={product.name}
+            qty={line.qty}
+            onDecrease={() => editor.decreaseLine(line)}
+            onIncrease={() => line.addQty('1')}
+            onType={typeQuantity}
+          />
+        ) : (
+          <PressableScale
+            aria-label={t('orderEntry.picker.add', {name: product.name})}
+            pressedScale={0.9}
+            onPress={() => addToOrder(editor, product, initialQty)}
+            style={styles.addButton}>
+            <Icon name="plus" size={20} color="primary" />
+            {initialQty !== '1' && (
+              <ThemedText variant="rowTitle" color="primary">
+                {formatQuantity(initialQty)}
+              </ThemedText>
+            )}
+          </PressableScale>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {paddingVertical: 10},
+  columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  texts: {flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget},
+  addButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.control,
+  },
+}));

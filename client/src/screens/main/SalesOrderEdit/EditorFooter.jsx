@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  Banner,
+  ButtonRow,
+  FittedText,
+  showToast,
+  ThemedText,
+} from '../../../components';
+import {SCREENS, SPACING} from '../../../constants';
+import {formatMoney, getValidationText} from '../../../utils';
+import {SaveFailureBanner} from '../OrderEntry/SaveFailureBanner';
+
+const OrderTotal = observer(function OrderTotal({editor, currency}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.totalRow}>
+      <ThemedText variant="rowTitle">{t('orders.total')}</ThemedText>
+      <FittedText testID="orderTotal" align="right" style={styles.total}>
+        {formatMoney(editor.total, currency)}
+      </FittedText>
+    </View>
+  );
+});
+
+export const EditorFooter = observer(function EditorFooter({editor, currency, onStored}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {sendProblem, writer} = editor;
+  const isCorrection = writer.order.status === 'error';
+
+  async function saveAndClose() {
+    await writer.save();
+    if (!writer.isStored) {
+      showToast(t('orderEntry.edit.emptyNotSaved'), 'primary');
+    } else if (navigation.isFocused()) {
+      showToast(t(isCorrection ? 'orderEntry.edit.correctionSaved' : 'orderEntry.edit.saved'));
+      onStored();
+      navigation.goBack();
+    }
+  }
+
+  async function send() {
+    const order = await editor.send();
+    if (order && order.status !== 'draft' && navigation.isFocused()) {
+      onStored();
+      // Replaces this screen when no Order detail lies under it.
+      navigation.popTo(SCREENS.salesOrder, {orderId: order.id});
+    }
+  }
+
+  return (
+    <>
+      <SaveFailureBanner writer={writer} />
+      {sendProblem && (
+        <Banner
+          tone="error"
+          title={sendProblem.lineName}
+          message={getValidationText(sendProblem.code)}
+        />
+      )}
+      <OrderTotal editor={editor} currency={currency} />
+      <ButtonRow>
+        <ActionButton
+          variant="neutral"
+          label={t(isCorrection ? 'common.actions.save' : 'orderEntry.edit.saveDraft')}
+          onPress={saveAndClose}
+        />
+        <ActionButton icon="send" label={t('orderEntry.edit.send')} onPress={send} />
+      </ButtonRow>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  totalRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  total: {flex: 1},
+});
