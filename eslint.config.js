@@ -3,7 +3,11 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.{js,jsx}', '**/jest.setup.js'];
+const TEST_FILES = [
+  '**/*.test.{js,jsx}',
+  '**/*.contract.js',
+  '**/jest.setup.js',
+];
 
 /** Each layer may import only the layers after it. */
 const CLIENT_LAYERS = [

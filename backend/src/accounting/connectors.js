@@ -1,7 +1,7 @@
 /**
  * A connector adapts one accounting system. Its factory takes
- * `{httpClient, credentials}` and makes no request. An instance serves one
- * background run, so it may cache a session or a dictionary.
+ * `{httpClient, endpoint, credentials}` and makes no request. An instance
+ * serves one background run, so it may cache a session or a dictionary.
  *
  * A refusal is a result. A call without a usable answer rejects with an
  * AccountingError, and every call is safe to repeat after one.
@@ -31,11 +31,15 @@
  * - `withdrawOrder(order)` → `{status: 'withdrawn'}`, also for an unknown
  *   order, or the result of a pending or accepted one.
  */
+import {createDolibarrConnector} from './dolibarr/dolibarrConnector.js';
 import {createHttpConnector} from './http/httpConnector.js';
 import {createHttpClient} from './httpClient.js';
+import {createTrytonConnector} from './tryton/trytonConnector.js';
 
 const CONNECTOR_FACTORIES = {
   http: createHttpConnector,
+  tryton: createTrytonConnector,
+  dolibarr: createDolibarrConnector,
 };
 
 /** `httpOptions` is `{allowedHosts, timeoutMs?, signal?}`. */
@@ -44,5 +48,5 @@ export function createConnector(
   httpOptions,
 ) {
   const httpClient = createHttpClient({endpoint, ...httpOptions});
-  return CONNECTOR_FACTORIES[connector]({httpClient, credentials});
+  return CONNECTOR_FACTORIES[connector]({httpClient, endpoint, credentials});
 }
