@@ -39,6 +39,8 @@ export const SCREENS = {
   repDay: 'RepDay',
 
   // Settings and administration
+  import: 'Import',
+  restore: 'Restore',
   companyEdit: 'CompanyEdit',
   passwordChange: 'PasswordChange',
   rejectedChanges: 'RejectedChanges',

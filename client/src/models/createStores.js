@@ -3,6 +3,7 @@ import {AdminStore} from './admin/AdminStore';
 import {CatalogStore} from './catalog/CatalogStore';
 import {ClientStore} from './client/ClientStore';
 import {CompanyStore} from './company/CompanyStore';
+import {DataFileStore} from './dataFile/DataFileStore';
 import {SalesOrderStore} from './salesOrder/SalesOrderStore';
 import {SyncStore} from './sync/SyncStore';
 
@@ -14,6 +15,7 @@ export async function createStores(session) {
     catalogStore: new CatalogStore(session),
     clientStore: new ClientStore(session),
     companyStore: new CompanyStore(session),
+    dataFileStore: new DataFileStore(session),
     salesOrderStore: new SalesOrderStore(session),
     syncStore: session.syncEngine && new SyncStore(session),
   };

@@ -22,6 +22,8 @@ export const STACK_SCREENS = [
   {name: SCREENS.archive, component: screens.ArchiveScreen},
   {name: SCREENS.accounting, component: screens.AccountingScreen},
   {name: SCREENS.accountingEdit, component: screens.AccountingEditScreen},
+  {name: SCREENS.import, component: screens.ImportScreen},
+  {name: SCREENS.restore, component: screens.RestoreScreen},
   {name: SCREENS.companyEdit, component: screens.CompanyEditScreen},
   {name: SCREENS.passwordChange, component: screens.PasswordChangeScreen},
   {name: SCREENS.rejectedChanges, component: screens.RejectedChangesScreen},

@@ -1,5 +1,6 @@
 export * from './dateFormat';
 export * from './errorText';
+export * from './fileErrorText';
 export * from './numberFormat';
 export * from './roleFormat';
 export * from './serverFormat';

@@ -34,6 +34,8 @@ export const validation = {
   linesRequired: 'Add at least one item',
   tooManyLines: `An order holds at most ${MAX_ORDER_LINE_COUNT} items`,
   tooManyStops: `A route holds at most ${MAX_ROUTE_STOP_COUNT} stops`,
+  invoiceNumberIssued:
+    'The backup has already used this number. Enter a higher one',
   duplicateEntry: 'The same entry is in the list twice',
   usedByOtherProduct: 'Another product already has this code',
 };

@@ -4,6 +4,7 @@ export {auth} from './auth';
 export {clients} from './clients';
 export {common} from './common';
 export {errors} from './errors';
+export {files} from './files';
 export {goods} from './goods';
 export {invoice} from './invoice';
 export {orderEntry} from './orderEntry';

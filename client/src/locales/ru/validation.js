@@ -34,6 +34,7 @@ export const validation = {
   linesRequired: 'Добавьте хотя бы один товар',
   tooManyLines: `В заказе может быть не более ${MAX_ORDER_LINE_COUNT} позиций`,
   tooManyStops: `В маршруте может быть не более ${MAX_ROUTE_STOP_COUNT} точек`,
+  invoiceNumberIssued: 'Этот номер уже использован в копии. Укажите больший',
   duplicateEntry: 'Одна и та же запись указана дважды',
   usedByOtherProduct: 'Этот код уже есть у другого товара',
 };

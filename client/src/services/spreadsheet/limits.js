@@ -1,6 +1,5 @@
-import {FileError} from '../FileError';
+import {FileError} from '../files/FileError';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_UNPACKED_MEGABYTES = 100;
 export const MAX_ROW_COUNT = 100000;
@@ -8,12 +7,6 @@ export const MAX_COLUMN_COUNT = 256;
 
 /** The header is one of this many first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
-
-export function assertFileSize(byteCount) {
-  if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new FileError('fileTooLarge', {limit: MAX_FILE_MEGABYTES});
-  }
-}
 
 export function assertDataRowCount(rowCount) {
   if (rowCount > MAX_ROW_COUNT) {

@@ -90,6 +90,30 @@ function matchByName(rules, records, storedRecords, plan) {
   }
 }
 
+/** A scan has to find one product, so a barcode stays with its first owner. */
+function skipUsedBarcodes(storedRecords, plan) {
+  const ownerNames = new Map(
+    storedRecords
+      .filter(({barcode}) => barcode)
+      .map(({barcode, name}) => [barcode, name]),
+  );
+  function claimBarcode(record) {
+    const {barcode, name} = record.values;
+    if (!barcode || barcode === record.stored?.barcode) {
+      return true;
+    }
+    if (ownerNames.has(barcode)) {
+      const text = ownerNames.get(barcode);
+      plan.skippedRows.push(skipRecord(record, 'usedBarcode', {text}));
+      return false;
+    }
+    ownerNames.set(barcode, name);
+    return true;
+  }
+  plan.matches = plan.matches.filter(claimBarcode);
+  plan.additions = plan.additions.filter(claimBarcode);
+}
+
 /**
  * Sorts `records` into `additions`, `matches` (each with its `stored` record)
  * and `skippedRows`. A stored record matches one row at most, and the earlier
@@ -104,5 +128,6 @@ export function matchRecords(entity, records, storedRecords) {
     stored => !matchedRecords.has(stored),
   );
   matchByName(rules, unmatchedRecords, remainingRecords, plan);
+  skipUsedBarcodes(storedRecords, plan);
   return plan;
 }

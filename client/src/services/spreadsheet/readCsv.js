@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {FileError} from '../FileError';
+import {FileError} from '../files/FileError';
 import {createTextCell, hasContent} from './cells';
 import {countKnownHeaders} from './columns';
 import {

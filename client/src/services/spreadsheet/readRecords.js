@@ -113,6 +113,13 @@ function findLayoutCause(mapping, row) {
   return isPriceList && hasOnlyName ? 'headingRow' : null;
 }
 
+/** A client has no field for the city, which ends the address instead. */
+function joinAddress({city, ...values}) {
+  const {address = city} = values;
+  const hasCity = address.split(/,\s*/).includes(city);
+  return {...values, address: hasCity ? address : `${address}, ${city}`};
+}
+
 /** Returns `{values}`, without the blank cells, or why the row is skipped. */
 function readRow(mapping, columnReaders, row) {
   const layoutCause = findLayoutCause(mapping, row);
@@ -130,24 +137,25 @@ function readRow(mapping, columnReaders, row) {
       values[fieldName] = value;
     }
   }
-  return {values};
+  return {values: values.city ? joinAddress(values) : values};
 }
 
 /**
- * Reads the rows of `mapping.table` into `records` (`{rowNumber, values}`) and
+ * Reads the rows of `table` into `records` (`{rowNumber, values}`) and
  * `skippedRows` (`{rowNumber, name, cause}`, with `fieldName` and `text` for an
- * invalid cell). `mapping` is `{entity, table, columns, chosenSeparators}`.
+ * invalid cell).
  */
-export function readRecords(mapping) {
+export function readRecords({entity, table, columns, chosenSeparators}) {
+  const mapping = {entity, table, columns, chosenSeparators};
   const columnReaders = createColumnReaders(mapping);
   const records = [];
   const skippedRows = [];
-  for (const row of mapping.table.rows) {
+  for (const row of table.rows) {
     const result = readRow(mapping, columnReaders, row);
     if (result.values) {
       records.push({rowNumber: row.number, values: result.values});
     } else {
-      const name = getCellText(row.cells[mapping.columns.name]);
+      const name = getCellText(row.cells[columns.name]);
       skippedRows.push({rowNumber: row.number, name, ...result});
     }
   }

@@ -1,6 +1,5 @@
-import {FileError} from '../FileError';
+import {FileError} from '../files/FileError';
 import {decodeText, guessEncoding} from './decodeText';
-import {assertFileSize} from './limits';
 import {readCsv} from './readCsv';
 import {isWorkbook, readWorkbook} from './readWorkbook';
 
@@ -9,7 +8,6 @@ import {isWorkbook, readWorkbook} from './readWorkbook';
  * `{encoding, sheets: [{name, rows}]}`. `encoding` is null for a workbook.
  */
 export function readSpreadsheet(bytes, chosenEncoding) {
-  assertFileSize(bytes.length);
   const encoding = isWorkbook(bytes)
     ? null
     : (chosenEncoding ?? guessEncoding(bytes));

@@ -1,9 +1,10 @@
 import {read} from '@e965/xlsx';
 import {Unzip, UnzipInflate, strFromU8} from 'fflate';
-import {FileError} from '../FileError';
+import {BYTES_PER_MEGABYTE} from '../files/deviceFiles';
+import {FileError, toFileError} from '../files/FileError';
+import {hasSignature} from '../files/signature';
 import {createTextCell, hasContent} from './cells';
 import {
-  BYTES_PER_MEGABYTE,
   MAX_COLUMN_COUNT,
   MAX_UNPACKED_MEGABYTES,
   assertSheetRowCount,
@@ -17,10 +18,6 @@ const ARCHIVE_CHUNK_SIZE = 16 * 1024;
 const ROW_END_PATTERN = /<\/(\w+:)?row>/g;
 /** The digits that Excel keeps; the rest is binary rounding noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
-
-function hasSignature(bytes, signature) {
-  return signature.every((byte, index) => bytes[index] === byte);
-}
 
 export function isWorkbook(bytes) {
   return (
@@ -98,9 +95,7 @@ function parseWorkbook(bytes) {
       cellHTML: false,
     });
   } catch (cause) {
-    throw cause instanceof FileError
-      ? cause
-      : new FileError('unreadableWorkbook', {}, {cause});
+    throw toFileError(cause, 'unreadableWorkbook');
   }
 }
 

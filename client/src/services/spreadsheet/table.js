@@ -1,3 +1,4 @@
+import {utils} from '@e965/xlsx';
 import {getCellText, hasContent} from './cells';
 import {assertDataRowCount} from './limits';
 import {detectDecimalSeparator} from './numbers';
@@ -20,7 +21,7 @@ export function createTable(spreadsheet, sheetIndex, headerIndex) {
   };
 }
 
-/** Returns `{index, header, sample}` for each column that is not empty. */
+/** Returns `{index, letter, header, sample}` for each column that is not empty. */
 export function describeColumns({headers, rows}) {
   const samples = headers.map(() => '');
   for (const {cells} of rows) {
@@ -29,7 +30,12 @@ export function describeColumns({headers, rows}) {
     });
   }
   return samples
-    .map((sample, index) => ({index, header: headers[index] ?? '', sample}))
+    .map((sample, index) => ({
+      index,
+      letter: utils.encode_col(index),
+      header: headers[index] ?? '',
+      sample,
+    }))
     .filter(({header, sample}) => header || sample);
 }
 

@@ -12,6 +12,7 @@ import {SCREENS} from '../../../constants';
 import {useAdapters, useStores} from '../../../hooks/useStores';
 import {AccountCard, FreeModeCard} from './AccountCard';
 import {CompanySection} from './CompanySection';
+import {DataSection} from './DataSection';
 import {LanguageRow} from './LanguageRow';
 import {CompanySignInRow, SignOutButton} from './SessionActions';
 import {SyncCard} from './SyncCard';
@@ -29,6 +30,7 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
       {isFreeMode ? <FreeModeCard /> : <AccountCard />}
       {!isFreeMode && <SyncCard />}
       <CompanySection />
+      {isFreeMode && <DataSection />}
       <SectionHeader title={t('settings.sections.app')} />
       <RowGroup>
         <LanguageRow />

@@ -7,3 +7,8 @@ export class FileError extends Error {
     this.details = details;
   }
 }
+
+/** Wraps a parser's own error in a FileError with `code`. */
+export function toFileError(cause, code) {
+  return cause instanceof FileError ? cause : new FileError(code, {}, {cause});
+}

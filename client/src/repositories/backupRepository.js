@@ -1,0 +1,35 @@
+import {defineTable} from './defineTable';
+
+const PAGE_SIZE = 1000;
+
+/** Whole tables as SQLite stores them. `tableName` never comes from a file. */
+export const backupRepository = {
+  /** Calls `onPage(rows)` in insertion order, which the stock history shows. */
+  async readTable(connection, tableName, onPage) {
+    let lastRowId = 0;
+    let rows;
+    do {
+      rows = await connection.execute(
+        `SELECT rowid AS sqliteRowId, * FROM ${tableName}
+         WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+        [lastRowId, PAGE_SIZE],
+      );
+      lastRowId = rows.at(-1)?.sqliteRowId;
+      onPage(rows.map(({sqliteRowId, ...row}) => row));
+    } while (rows.length === PAGE_SIZE);
+  },
+
+  async replaceTable(connection, tableName, rows) {
+    const columns = await connection.execute(`PRAGMA table_info(${tableName})`);
+    const table = defineTable({
+      name: tableName,
+      columns: columns.map(column => column.name),
+    });
+    await table.remove(connection);
+    await table.saveAll(connection, rows);
+  },
+
+  countRows(connection, tableName) {
+    return defineTable({name: tableName, columns: ['id']}).count(connection);
+  },
+};

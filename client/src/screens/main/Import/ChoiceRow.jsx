@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import {ActionSheet, ListRow, showToast} from '../../../components';
+import {getFileErrorText} from '../../../utils';
+
+/** A row that opens a sheet of `options`: `{value, label, description}`. */
+export function ChoiceRow({
+  options,
+  selectedValue,
+  onChange,
+  title,
+  sheetTitle = title,
+  sheetSubtitle,
+  ...rowProps
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(value) {
+    try {
+      onChange(value);
+    } catch (error) {
+      showToast(getFileErrorText(error), 'error');
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        value={options.find(({value}) => value === selectedValue)?.label}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+        {...rowProps}
+      />
+      <ActionSheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={sheetTitle}
+        subtitle={sheetSubtitle}
+        actions={options.map(({value, label, description}) => ({
+          label,
+          description,
+          isSelected: value === selectedValue,
+          onPress: () => value !== selectedValue && selectValue(value),
+        }))}
+      />
+    </>
+  );
+}
