@@ -3,6 +3,7 @@ import * as screens from '../screens';
 
 /** In display order: Home, Orders, Goods, Clients, Settings. */
 export const SALES_TABS = [
+  {name: SCREENS.salesOrders, component: screens.SalesOrderListScreen},
   {name: SCREENS.goods, component: screens.GoodsScreen},
   {name: SCREENS.clients, component: screens.ClientsScreen},
   {name: SCREENS.settings, component: screens.SettingsScreen},
@@ -15,6 +16,11 @@ export const SUPERVISOR_TABS = [
 
 /** Screens that open over the tabs of either area. */
 export const STACK_SCREENS = [
+  {name: SCREENS.salesOrder, component: screens.SalesOrderScreen},
+  {name: SCREENS.salesOrderEdit, component: screens.SalesOrderEditScreen},
+  {name: SCREENS.salesOrderList, component: screens.SalesOrderListScreen},
+  {name: SCREENS.clientPicker, component: screens.ClientPickerScreen},
+  {name: SCREENS.productPicker, component: screens.ProductPickerScreen},
   {name: SCREENS.client, component: screens.ClientScreen},
   {name: SCREENS.clientEdit, component: screens.ClientEditScreen},
   {name: SCREENS.product, component: screens.ProductCardScreen},

@@ -5,6 +5,7 @@ export const orderEntry = {
   addItems: 'Add items',
   addDue_one: 'Add {{count}} due item',
   addDue_other: 'Add all {{count}} due items',
+  dueAdded: 'Everything due is in the order',
   stock: {
     out: 'Out of stock',
     only: 'only {{quantity}} in stock',
@@ -22,6 +23,7 @@ export const orderEntry = {
   clientPicker: {
     title: 'Choose a client',
     search: 'Name, address or phone',
+    noResultsMessage: 'Check the spelling, or add them as a new client.',
     newClient: 'New client',
     emptyTitle: 'Add your first client',
     emptyMessage:
@@ -71,7 +73,6 @@ export const orderEntry = {
     remove: 'Remove',
   },
   edit: {
-    draftTitle: 'Draft order',
     correctionTitle: 'Correct {{number}}',
     saved: 'Draft saved',
     correctionSaved: 'Changes saved',
@@ -86,7 +87,6 @@ export const orderEntry = {
     emptyMessage: 'Pick from the catalog or scan barcodes.',
     saveDraft: 'Save draft',
     send: 'Send',
-    resend: 'Send again',
     otherRep:
       'This is a colleague’s order. It stays theirs when you send it again.',
     changedPrices_one: '{{count}} price differs from last time',

@@ -30,11 +30,10 @@ export const orders = {
     orderCount_one: '{{count}} order',
     orderCount_other: '{{count}} orders',
     emptyTitle: 'Take your first order',
-    emptyMessage:
-      'Choose a client, add goods and send. It works without a connection too.',
+    emptyMessage: 'Add goods and send. It works without a connection too.',
     loadingHistory: 'Earlier orders are still loading.',
     offline: 'Offline · data as of {{time}}',
-    cancelling: 'Cancellation requested',
+    emptyClientTitle: 'No orders from this client yet',
   },
   detail: {
     title: 'Order',
@@ -43,13 +42,12 @@ export const orders = {
     rep: 'Representative',
     delivery: 'Delivery',
     externalDocNo: 'Accounting document',
-    externalTotal: 'Total in accounting',
+    externalTotal: '{{total}} in accounting',
     externalTotalHint: 'It can differ because of tax or rounding.',
     comment: 'Comment',
     share: 'Share invoice',
     edit: 'Edit order',
     repeat: 'Repeat order',
-    repeatHint: 'A new order with the same items at today’s prices',
     cancel: 'Cancel order',
     cancelTitle: 'Cancel order {{number}}?',
     cancelMessage: 'It stays in your list as cancelled. This can’t be undone.',
@@ -62,7 +60,6 @@ export const orders = {
   steps: {
     refused: 'Refused',
     done: '{{step}}: done',
-    current: '{{step}}: now',
     upcoming: '{{step}}: not yet',
     failed: '{{step}}: stopped here',
   },
@@ -89,7 +86,6 @@ export const orders = {
     refusedByAccounting: 'Accounting refused this order',
     refusedByServer: 'The server didn’t take this order',
     unsentCorrection: 'Your changes are saved but not sent yet.',
-    tryNow: 'Try now',
   },
   notices: {
     editKeptAsDraft:

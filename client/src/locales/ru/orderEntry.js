@@ -7,6 +7,7 @@ export const orderEntry = {
   addDue_few: 'Пора заказать: добавить все {{count}}',
   addDue_many: 'Пора заказать: добавить все {{count}}',
   addDue_other: 'Пора заказать: добавить все {{count}}',
+  dueAdded: 'Всё, что пора заказать, добавлено',
   stock: {
     out: 'Нет в наличии',
     only: 'в наличии только {{quantity}}',
@@ -24,6 +25,7 @@ export const orderEntry = {
   clientPicker: {
     title: 'Выберите клиента',
     search: 'Название, адрес или телефон',
+    noResultsMessage: 'Проверьте написание или добавьте нового клиента.',
     newClient: 'Новый клиент',
     emptyTitle: 'Добавьте первого клиента',
     emptyMessage:
@@ -81,7 +83,6 @@ export const orderEntry = {
     remove: 'Убрать',
   },
   edit: {
-    draftTitle: 'Черновик заказа',
     correctionTitle: 'Исправление {{number}}',
     saved: 'Черновик сохранён',
     correctionSaved: 'Изменения сохранены',
@@ -96,7 +97,6 @@ export const orderEntry = {
     emptyMessage: 'Выберите товары из каталога или отсканируйте штрихкоды.',
     saveDraft: 'В черновики',
     send: 'Отправить',
-    resend: 'Отправить',
     otherRep:
       'Это заказ коллеги. После повторной отправки он останется за ним.',
     changedPrices_one: '{{count}} цена отличается от прошлого заказа',

@@ -34,11 +34,10 @@ export const orders = {
     orderCount_many: '{{count}} заказов',
     orderCount_other: '{{count}} заказа',
     emptyTitle: 'Оформите первый заказ',
-    emptyMessage:
-      'Выберите клиента, добавьте товары и отправьте. Это работает и без сети.',
+    emptyMessage: 'Добавьте товары и отправьте. Это работает и без сети.',
     loadingHistory: 'Прошлые заказы ещё загружаются.',
     offline: 'Нет сети · данные на {{time}}',
-    cancelling: 'Запрошена отмена',
+    emptyClientTitle: 'У клиента пока нет заказов',
   },
   detail: {
     title: 'Заказ',
@@ -47,13 +46,12 @@ export const orders = {
     rep: 'Представитель',
     delivery: 'Доставка',
     externalDocNo: 'Документ в учёте',
-    externalTotal: 'Итого в учёте',
+    externalTotal: '{{total}} в учёте',
     externalTotalHint: 'Может отличаться из-за налога или округления.',
     comment: 'Комментарий',
     share: 'Накладная',
     edit: 'Изменить',
     repeat: 'Повторить',
-    repeatHint: 'Новый заказ с теми же позициями по сегодняшним ценам',
     cancel: 'Отменить заказ',
     cancelTitle: 'Отменить заказ {{number}}?',
     cancelMessage:
@@ -68,7 +66,6 @@ export const orders = {
   steps: {
     refused: 'Отклонён',
     done: '{{step}}: выполнено',
-    current: '{{step}}: сейчас',
     upcoming: '{{step}}: ещё нет',
     failed: '{{step}}: остановлен здесь',
   },
@@ -95,7 +92,6 @@ export const orders = {
     refusedByAccounting: 'Учёт отклонил заказ',
     refusedByServer: 'Сервер не принял заказ',
     unsentCorrection: 'Изменения сохранены, но ещё не отправлены.',
-    tryNow: 'Отправить сейчас',
   },
   notices: {
     editKeptAsDraft:

@@ -248,7 +248,10 @@ export class OrderEditor {
       const [{field, code}] = error.details;
       const [, lineIndex] = field.split('.');
       runInAction(() => {
-        this.sendProblem = {code, lineName: lineIndex && this.lines[lineIndex].name};
+        this.sendProblem = {
+          code,
+          lineName: lineIndex && this.lines[lineIndex].name,
+        };
       });
       return null;
     }

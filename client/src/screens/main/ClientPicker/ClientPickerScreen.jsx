@@ -2,10 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Avatar,
+  ClientRow,
   EmptyListView,
   IconButton,
-  ListRow,
   ListToolbar,
   PagedList,
   ScreenContainer,
@@ -16,7 +15,7 @@ import {
 import {SCREENS} from '../../../constants';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
-import {ClientDebtText} from '../OrderEntry/ClientDebtText';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 
 /**
  * Starts an order for the chosen client or, with the `isChanging` parameter,
@@ -27,9 +26,10 @@ export const ClientPickerScreen = observer(function ClientPickerScreen({
   route,
 }) {
   const {t} = useTranslation();
-  const {clientStore, companyStore, salesOrderStore, syncStore} = useStores();
+  const {clientStore, companyStore, salesOrderStore} = useStores();
   const {isChanging, createdClientId} = route.params ?? {};
   const {currency} = companyStore;
+  const refresh = useSyncRefresh();
   const [query, setQuery] = useState('');
   const clients = usePagedQuery(
     useCallback(
@@ -43,7 +43,9 @@ export const ClientPickerScreen = observer(function ClientPickerScreen({
       if (isChanging) {
         salesOrderStore.editor.setClient(client);
       } else {
-        await salesOrderStore.openEditor(salesOrderStore.createDraft(client.id));
+        await salesOrderStore.openEditor(
+          salesOrderStore.createDraft(client.id),
+        );
       }
       // Replaces this screen when no Order edit lies under it.
       navigation.popTo(SCREENS.salesOrderEdit);
@@ -85,23 +87,29 @@ export const ClientPickerScreen = observer(function ClientPickerScreen({
       </ListToolbar>
       <PagedList
         query={clients}
-        onRefresh={syncStore && (() => syncStore.syncNow())}
+        onRefresh={refresh}
         empty={
           <EmptyListView
             icon={query ? 'magnify' : 'storefront-outline'}
-            title={t(query ? 'common.states.noResultsTitle' : 'orderEntry.clientPicker.emptyTitle')}
-            message={t(query ? 'orderEntry.clientPicker.noResultsMessage' : 'orderEntry.clientPicker.emptyMessage')}
+            title={t(
+              query
+                ? 'common.states.noResultsTitle'
+                : 'orderEntry.clientPicker.emptyTitle',
+            )}
+            message={t(
+              query
+                ? 'orderEntry.clientPicker.noResultsMessage'
+                : 'orderEntry.clientPicker.emptyMessage',
+            )}
             action={newClientAction}
           />
         }
         renderItem={({item: client}) => (
-          <ListRow
-            left={<Avatar name={client.name} />}
-            title={client.name}
-            subtitle={client.address}
-            onPress={() => selectClient(client)}>
-            <ClientDebtText client={client} currency={currency} />
-          </ListRow>
+          <ClientRow
+            client={client}
+            currency={currency}
+            onPress={() => selectClient(client)}
+          />
         )}
       />
     </ScreenContainer>

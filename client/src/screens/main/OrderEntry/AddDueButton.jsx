@@ -18,7 +18,9 @@ export const AddDueButton = observer(function AddDueButton({
       isCompact
       variant="tinted"
       icon={count > 0 ? 'playlist-plus' : 'check'}
-      label={count > 0 ? t('orderEntry.addDue', {count}) : t('orderEntry.dueAdded')}
+      label={
+        count > 0 ? t('orderEntry.addDue', {count}) : t('orderEntry.dueAdded')
+      }
       isDisabled={count === 0}
       onPress={() => editor.addDueProducts(usualProducts)}
       {...buttonProps}

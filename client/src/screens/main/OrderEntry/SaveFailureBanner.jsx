@@ -11,7 +11,10 @@ export const SaveFailureBanner = observer(function SaveFailureBanner({writer}) {
         tone="error"
         title={t('orderEntry.edit.saveFailed')}
         message={getErrorText(writer.error)}
-        action={{label: t('common.actions.retry'), onPress: () => writer.save()}}
+        action={{
+          label: t('common.actions.retry'),
+          onPress: () => writer.save(),
+        }}
       />
     )
   );

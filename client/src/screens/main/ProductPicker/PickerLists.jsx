@@ -79,7 +79,11 @@ function EmptyCatalogView() {
     <EmptyListView
       icon="package-variant-closed"
       title={t('orderEntry.picker.noGoodsTitle')}
-      message={t(isFreeMode ? 'orderEntry.picker.noGoodsFreeMessage' : 'orderEntry.picker.noGoodsConnectedMessage')}
+      message={t(
+        isFreeMode
+          ? 'orderEntry.picker.noGoodsFreeMessage'
+          : 'orderEntry.picker.noGoodsConnectedMessage',
+      )}
       action={
         isFreeMode && {
           icon: 'plus',

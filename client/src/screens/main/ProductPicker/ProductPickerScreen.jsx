@@ -10,11 +10,12 @@ import {
   SearchField,
   SegmentedControl,
 } from '../../../components';
+import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
 import {useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {LineSheet, useLineSheet} from '../OrderEntry/LineSheet';
 import {SaveFailureBanner} from '../OrderEntry/SaveFailureBanner';
 import {useOrderEditor, useUsualProducts} from '../OrderEntry/useOrderEditor';
-import {useStockTimestamp} from '../OrderEntry/useStockTimestamp';
 import {BarcodeScanner} from '../Scanner/BarcodeScanner';
 import {CatalogList, InOrderList, UsualList} from './PickerLists';
 import {PickerRow} from './PickerRow';
@@ -42,11 +43,12 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
   navigation,
 }) {
   const {t} = useTranslation();
-  const {companyStore, syncStore} = useStores();
+  const {companyStore} = useStores();
   const {currency} = companyStore;
+  const refresh = useSyncRefresh();
   const editor = useOrderEditor();
   const usualQuery = useUsualProducts(editor.clientId);
-  const stockTimestamp = useStockTimestamp();
+  const stockTimestamp = useCatalogTimestamp('orderEntry.stockAsOf');
   const {openLineSheet, lineSheetProps} = useLineSheet();
   const {openScanner, submitTypedCode, scannerProps} = useBarcodeEntry(editor);
   const [query, setQuery] = useState('');
@@ -71,7 +73,7 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
     editor,
     onBrowse: () => selectTab('all'),
     listProps: {
-      onRefresh: syncStore && (() => syncStore.syncNow()),
+      onRefresh: refresh,
       keyboardDismissMode: 'on-drag',
       renderItem: ({item}) => (
         <PickerRow
@@ -90,7 +92,9 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
       header={
         <ScreenHeader
           title={t('orderEntry.addItems')}
-          subtitle={[editor.client?.name, stockTimestamp].filter(Boolean).join(' · ')}
+          subtitle={[editor.client?.name, stockTimestamp]
+            .filter(Boolean)
+            .join(' · ')}
         />
       }
       footer={
@@ -125,7 +129,11 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
       </ListToolbar>
       {tab === 'usual' && <UsualList {...tabProps} usualQuery={usualQuery} />}
       {tab === 'all' && (
-        <CatalogList {...tabProps} query={query} onClearQuery={() => selectTab('all')} />
+        <CatalogList
+          {...tabProps}
+          query={query}
+          onClearQuery={() => selectTab('all')}
+        />
       )}
       {tab === 'inOrder' && <InOrderList {...tabProps} />}
       <LineSheet editor={editor} currency={currency} {...lineSheetProps} />

@@ -22,7 +22,9 @@ function formatDueDay(daysUntilDue) {
   if (daysUntilDue === 0) {
     return t('dueToday');
   }
-  return t(daysUntilDue > 0 ? 'dueIn' : 'late', {count: Math.abs(daysUntilDue)});
+  return t(daysUntilDue > 0 ? 'dueIn' : 'late', {
+    count: Math.abs(daysUntilDue),
+  });
 }
 
 /** "Every 14 days, due today", for a usual product with an interval. */

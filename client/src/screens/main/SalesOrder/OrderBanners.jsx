@@ -53,7 +53,11 @@ function NoticeBanner({notice}) {
       tone="warning"
       message={t(`orders.notices.${notice.type}`)}
       action={{
-        label: t(notice.draftId ? 'orders.notices.openDraft' : 'orders.notices.dismiss'),
+        label: t(
+          notice.draftId
+            ? 'orders.notices.openDraft'
+            : 'orders.notices.dismiss',
+        ),
         onPress: acknowledge,
       }}
     />
@@ -69,7 +73,10 @@ export function ProblemBanners({order, notice}) {
       {notice && <NoticeBanner notice={notice} />}
       {isRefused && <RefusalBanner order={order} />}
       {isRefused && order.isModified && !order.errorCode && (
-        <Banner icon="pencil-outline" message={t('orders.progress.unsentCorrection')} />
+        <Banner
+          icon="pencil-outline"
+          message={t('orders.progress.unsentCorrection')}
+        />
       )}
     </>
   );

@@ -82,15 +82,23 @@ export const OrderSummary = observer(function OrderSummary({details}) {
             left={<Avatar name={client.name} />}
             title={client.name}
             subtitle={client.address}
-            onPress={() => navigation.navigate(SCREENS.client, {clientId: client.id})}
+            onPress={() =>
+              navigation.navigate(SCREENS.client, {clientId: client.id})
+            }
           />
         ) : (
-          <ListRow icon="storefront-outline" title={t('orders.unknownClient')} />
+          <ListRow
+            icon="storefront-outline"
+            title={t('orders.unknownClient')}
+          />
         )}
         {rep && rep.id !== userId && (
           <KeyValueRow label={t('orders.detail.rep')} value={rep.name} />
         )}
-        <KeyValueRow label={t('orders.detail.date')} value={formatDate(order.date)} />
+        <KeyValueRow
+          label={t('orders.detail.date')}
+          value={formatDate(order.date)}
+        />
         {order.deliveryDate && (
           <KeyValueRow
             label={t('orders.detail.delivery')}
@@ -98,16 +106,23 @@ export const OrderSummary = observer(function OrderSummary({details}) {
           />
         )}
         {canHaveDocument && (
-          <KeyValueRow label={t('orders.detail.externalDocNo')} value={order.externalDocNo} />
+          <KeyValueRow
+            label={t('orders.detail.externalDocNo')}
+            value={order.externalDocNo}
+          />
         )}
         {order.comment && (
           <View style={styles.comment}>
-            <ThemedText color="secondary">{t('orders.detail.comment')}</ThemedText>
+            <ThemedText color="secondary">
+              {t('orders.detail.comment')}
+            </ThemedText>
             <ThemedText selectable>{order.comment}</ThemedText>
           </View>
         )}
       </RowGroup>
-      <SectionHeader title={t('orders.items', {lineCount: order.lines.length})} />
+      <SectionHeader
+        title={t('orders.items', {lineCount: order.lines.length})}
+      />
     </>
   );
 });

@@ -7,7 +7,11 @@ export function RefusalBanner({order}) {
   return (
     <Banner
       tone="error"
-      title={t(order.errorCode ? 'orders.progress.refusedByServer' : 'orders.progress.refusedByAccounting')}
+      title={t(
+        order.errorCode
+          ? 'orders.progress.refusedByServer'
+          : 'orders.progress.refusedByAccounting',
+      )}
       message={getRefusalText(order)}
     />
   );

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatMoney, formatPrice, formatQuantity} from '../../../utils';
 import {OrderSummary} from './OrderSummary';
 import {useDetailActions} from './useDetailActions';
@@ -38,8 +39,9 @@ export const SalesOrderScreen = observer(function SalesOrderScreen({
   route,
 }) {
   const {t} = useTranslation();
-  const {companyStore, salesOrderStore, syncStore} = useStores();
+  const {companyStore, salesOrderStore} = useStores();
   const {currency} = companyStore;
+  const refresh = useSyncRefresh();
   const {orderId} = route.params;
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const query = useLiveQuery(
@@ -61,7 +63,9 @@ export const SalesOrderScreen = observer(function SalesOrderScreen({
       header={
         <ScreenHeader
           title={title}
-          subtitle={order && !order.number && t('orders.detail.temporaryNumber')}
+          subtitle={
+            order && !order.number && t('orders.detail.temporaryNumber')
+          }
           right={
             menuActions.length > 0 && (
               <IconButton
@@ -73,10 +77,16 @@ export const SalesOrderScreen = observer(function SalesOrderScreen({
           }
         />
       }
-      footer={footerActions.length > 0 && <FooterButtons actions={footerActions} />}>
+      footer={
+        footerActions.length > 0 && <FooterButtons actions={footerActions} />
+      }>
       <PagedList
-        query={{...query, isLoading: query.isLoading || isStale, items: order?.lines ?? []}}
-        onRefresh={syncStore && (() => syncStore.syncNow())}
+        query={{
+          ...query,
+          isLoading: query.isLoading || isStale,
+          items: order?.lines ?? [],
+        }}
+        onRefresh={refresh}
         header={details && <OrderSummary details={details} />}
         empty={
           !order && (
@@ -85,7 +95,10 @@ export const SalesOrderScreen = observer(function SalesOrderScreen({
               tone="secondary"
               title={t('orders.detail.missingTitle')}
               message={t('orders.detail.missingMessage')}
-              action={{label: t('common.actions.close'), onPress: () => navigation.goBack()}}
+              action={{
+                label: t('common.actions.close'),
+                onPress: () => navigation.goBack(),
+              }}
             />
           )
         }

@@ -16,12 +16,16 @@ const MARKERS = {
 /** Returns the states of the three steps, or null for an order outside them. */
 function getStepStates({status, errorCode}) {
   if (status === 'error') {
-    return errorCode ? ['done', 'failed', 'upcoming'] : ['done', 'done', 'failed'];
+    return errorCode
+      ? ['done', 'failed', 'upcoming']
+      : ['done', 'done', 'failed'];
   }
   const reachedIndex = STEP_STATUSES.indexOf(status);
   return reachedIndex < 0
     ? null
-    : STEP_STATUSES.map((_, index) => (index <= reachedIndex ? 'done' : 'upcoming'));
+    : STEP_STATUSES.map((_, index) =>
+        index <= reachedIndex ? 'done' : 'upcoming',
+      );
 }
 
 /** The order's way to accounting: queued, sent, accepted. */
@@ -35,11 +39,20 @@ export function StatusSteps({order}) {
   return (
     <View style={styles.steps}>
       {states.map((state, index) => {
-        const step = t(state === 'failed' ? 'orders.steps.refused' : `orders.statuses.${STEP_STATUSES[index]}`);
+        const step = t(
+          state === 'failed'
+            ? 'orders.steps.refused'
+            : `orders.statuses.${STEP_STATUSES[index]}`,
+        );
         return (
           <Fragment key={STEP_STATUSES[index]}>
             {index > 0 && (
-              <View style={[styles.connector, state === 'done' && styles.doneConnector]} />
+              <View
+                style={[
+                  styles.connector,
+                  state === 'done' && styles.doneConnector,
+                ]}
+              />
             )}
             <View
               accessible

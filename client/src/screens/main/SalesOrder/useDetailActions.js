@@ -26,7 +26,11 @@ export function useDetailActions(details) {
   async function cancelOrder() {
     const isConfirmed = await confirm({
       title: t('orders.detail.cancelTitle', {number: getDisplayNumber(order)}),
-      message: t(order.status === 'accepted' ? 'orders.detail.cancelStockMessage' : 'orders.detail.cancelMessage'),
+      message: t(
+        order.status === 'accepted'
+          ? 'orders.detail.cancelStockMessage'
+          : 'orders.detail.cancelMessage',
+      ),
       confirmLabel: t('orders.detail.cancel'),
       cancelLabel: t('orders.detail.keepOrder'),
       isDestructive: true,
@@ -48,7 +52,11 @@ export function useDetailActions(details) {
         icon: 'share-variant',
         label: t('orders.detail.share'),
         onPress: () =>
-          salesOrderStore.shareInvoice({order, client, company: companyStore.company}),
+          salesOrderStore.shareInvoice({
+            order,
+            client,
+            company: companyStore.company,
+          }),
       },
     canEditOrder(order) && {
       icon: 'pencil',

@@ -19,12 +19,17 @@ export const EditorBanners = observer(function EditorBanners({editor}) {
       )}
       {order.status === 'error' && <RefusalBanner order={order} />}
       {order.repId !== userId && (
-        <Banner icon="account-outline" message={t('orderEntry.edit.otherRep')} />
+        <Banner
+          icon="account-outline"
+          message={t('orderEntry.edit.otherRep')}
+        />
       )}
       {changedPriceCount > 0 && (
         <Banner
           icon="tag-outline"
-          message={t('orderEntry.edit.changedPrices', {count: changedPriceCount})}
+          message={t('orderEntry.edit.changedPrices', {
+            count: changedPriceCount,
+          })}
           action={{
             label: t('orderEntry.edit.keepLastPrices'),
             onPress: () => editor.applyLastPrices(),
@@ -34,7 +39,9 @@ export const EditorBanners = observer(function EditorBanners({editor}) {
       {outdatedPriceCount > 0 && (
         <Banner
           icon="tag-outline"
-          message={t('orderEntry.edit.outdatedPrices', {count: outdatedPriceCount})}
+          message={t('orderEntry.edit.outdatedPrices', {
+            count: outdatedPriceCount,
+          })}
           action={{
             label: t('orderEntry.edit.useListPrices'),
             onPress: () => editor.applyListPrices(),

@@ -13,10 +13,13 @@ import {
 } from '../../../components';
 import {SCREENS} from '../../../constants';
 import {formatDate} from '../../../utils';
-import {ClientDebtText} from '../OrderEntry/ClientDebtText';
+import {ClientDebtText} from './ClientDebtText';
 
 /** The order's client and delivery date. */
-export const EditorDetails = observer(function EditorDetails({editor, currency}) {
+export const EditorDetails = observer(function EditorDetails({
+  editor,
+  currency,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [isDateSheetVisible, setIsDateSheetVisible] = useState(false);
@@ -39,7 +42,9 @@ export const EditorDetails = observer(function EditorDetails({editor, currency})
           icon="truck-outline"
           tone="accent"
           title={deliveryDate ? formatDate(deliveryDate, 'weekday') : dateLabel}
-          subtitle={deliveryDate ? dateLabel : t('orderEntry.edit.noDeliveryDate')}
+          subtitle={
+            deliveryDate ? dateLabel : t('orderEntry.edit.noDeliveryDate')
+          }
           onPress={() => setIsDateSheetVisible(true)}>
           {deliveryDate && deliveryDate < today && (
             <ThemedText variant="captionStrong" color="warning">

@@ -26,7 +26,11 @@ const OrderTotal = observer(function OrderTotal({editor, currency}) {
   );
 });
 
-export const EditorFooter = observer(function EditorFooter({editor, currency, onStored}) {
+export const EditorFooter = observer(function EditorFooter({
+  editor,
+  currency,
+  onStored,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {sendProblem, writer} = editor;
@@ -37,7 +41,13 @@ export const EditorFooter = observer(function EditorFooter({editor, currency, on
     if (!writer.isStored) {
       showToast(t('orderEntry.edit.emptyNotSaved'), 'primary');
     } else if (navigation.isFocused()) {
-      showToast(t(isCorrection ? 'orderEntry.edit.correctionSaved' : 'orderEntry.edit.saved'));
+      showToast(
+        t(
+          isCorrection
+            ? 'orderEntry.edit.correctionSaved'
+            : 'orderEntry.edit.saved',
+        ),
+      );
       onStored();
       navigation.goBack();
     }
@@ -66,10 +76,16 @@ export const EditorFooter = observer(function EditorFooter({editor, currency, on
       <ButtonRow>
         <ActionButton
           variant="neutral"
-          label={t(isCorrection ? 'common.actions.save' : 'orderEntry.edit.saveDraft')}
+          label={t(
+            isCorrection ? 'common.actions.save' : 'orderEntry.edit.saveDraft',
+          )}
           onPress={saveAndClose}
         />
-        <ActionButton icon="send" label={t('orderEntry.edit.send')} onPress={send} />
+        <ActionButton
+          icon="send"
+          label={t('orderEntry.edit.send')}
+          onPress={send}
+        />
       </ButtonRow>
     </>
   );

@@ -16,11 +16,11 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import {SCREENS, SPACING} from '../../../constants';
+import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
 import {useStores} from '../../../hooks/useStores';
 import {AddDueButton} from '../OrderEntry/AddDueButton';
 import {LineSheet, useLineSheet} from '../OrderEntry/LineSheet';
 import {useOrderEditor, useUsualProducts} from '../OrderEntry/useOrderEditor';
-import {useStockTimestamp} from '../OrderEntry/useStockTimestamp';
 import {EditableLineRow} from './EditableLineRow';
 import {EditorBanners} from './EditorBanners';
 import {CommentField, EditorDetails} from './EditorDetails';
@@ -68,7 +68,7 @@ const NoLinesCard = observer(function NoLinesCard({editor, addItemsAction}) {
 const LineList = observer(function LineList({editor, currency, onType}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const stockTimestamp = useStockTimestamp();
+  const stockTimestamp = useCatalogTimestamp('orderEntry.stockAsOf');
   const lines = editor.lines.slice();
   const lineCount = lines.length;
   const addItemsAction = {
@@ -134,7 +134,13 @@ export const SalesOrderEditScreen = observer(function SalesOrderEditScreen() {
     <ScreenContainer
       isScrollable={false}
       header={<EditorHeader writer={editor.writer} />}
-      footer={<EditorFooter editor={editor} currency={currency} onStored={allowLeaving} />}>
+      footer={
+        <EditorFooter
+          editor={editor}
+          currency={currency}
+          onStored={allowLeaving}
+        />
+      }>
       <LineList editor={editor} currency={currency} onType={openLineSheet} />
       <LineSheet editor={editor} currency={currency} {...lineSheetProps} />
     </ScreenContainer>

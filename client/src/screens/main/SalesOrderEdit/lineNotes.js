@@ -37,7 +37,10 @@ function getPriceNote(line, currency) {
 /** Returns the `{tone, text}` notes that the user should read before Send. */
 export function getLineNotes(editor, line, currency) {
   return [
-    line.qtyProblem && {tone: 'error', text: getValidationText(line.qtyProblem)},
+    line.qtyProblem && {
+      tone: 'error',
+      text: getValidationText(line.qtyProblem),
+    },
     line.isDiscontinued
       ? {tone: 'warning', text: t('stock.discontinued')}
       : getStockNote(editor, line),

@@ -66,7 +66,10 @@ function ActiveFilterChip({label, onRemove}) {
 }
 
 /** Search, dates, status and, for a supervisor, the rep. `onChange` merges. */
-export const OrderFilterBar = observer(function OrderFilterBar({filter, onChange}) {
+export const OrderFilterBar = observer(function OrderFilterBar({
+  filter,
+  onChange,
+}) {
   const {t} = useTranslation();
   const {companyStore, salesOrderStore} = useStores();
   const [openSheet, setOpenSheet] = useState(null);
@@ -75,9 +78,15 @@ export const OrderFilterBar = observer(function OrderFilterBar({filter, onChange
   );
   const {isSupervisor} = companyStore;
   const rep = isSupervisor && users.find(user => user.id === filter.repId);
-  const range = filter.startDate && {from: filter.startDate, to: filter.endDate};
+  const range = filter.startDate && {
+    from: filter.startDate,
+    to: filter.endDate,
+  };
   const setRange = nextRange =>
-    onChange({startDate: nextRange?.from ?? null, endDate: nextRange?.to ?? null});
+    onChange({
+      startDate: nextRange?.from ?? null,
+      endDate: nextRange?.to ?? null,
+    });
   const getSheetProps = name => ({
     isVisible: openSheet === name,
     title: t(`orders.list.${name}`),
@@ -109,26 +118,42 @@ export const OrderFilterBar = observer(function OrderFilterBar({filter, onChange
         <StatusChips filter={filter} onChange={onChange} />
         <View style={styles.activeFilters}>
           {rep && (
-            <ActiveFilterChip label={rep.name} onRemove={() => onChange({repId: null})} />
+            <ActiveFilterChip
+              label={rep.name}
+              onRemove={() => onChange({repId: null})}
+            />
           )}
           {range && (
-            <ActiveFilterChip label={formatDateRange(range)} onRemove={() => setRange(null)} />
+            <ActiveFilterChip
+              label={formatDateRange(range)}
+              onRemove={() => setRange(null)}
+            />
           )}
         </View>
       </View>
-      <DateRangeSheet {...getSheetProps('dates')} value={range} onChange={setRange} />
+      <DateRangeSheet
+        {...getSheetProps('dates')}
+        value={range}
+        onChange={setRange}
+      />
       <ActionSheet
         {...getSheetProps('rep')}
-        actions={[{id: null, name: t('orders.list.allReps')}, ...users].map(user => ({
-          label: user.name,
-          isSelected: user.id === filter.repId,
-          onPress: () => onChange({repId: user.id}),
-        }))}
+        actions={[{id: null, name: t('orders.list.allReps')}, ...users].map(
+          user => ({
+            label: user.name,
+            isSelected: user.id === filter.repId,
+            onPress: () => onChange({repId: user.id}),
+          }),
+        )}
       />
     </ListToolbar>
   );
 });
 
 const styles = StyleSheet.create({
-  activeFilters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  activeFilters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
 });

@@ -26,7 +26,11 @@ export function SalesOrderCard({order, currency, hasRepName, onPress}) {
         </ThemedText>
       </View>
       <View style={styles.facts}>
-        <ThemedText variant="caption" color="secondary" numberOfLines={2} style={styles.fill}>
+        <ThemedText
+          variant="caption"
+          color="secondary"
+          numberOfLines={2}
+          style={styles.fill}>
           {facts.filter(Boolean).join(' · ')}
         </ThemedText>
         <OrderStatusBadge status={order.status} />

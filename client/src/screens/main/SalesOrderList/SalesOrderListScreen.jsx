@@ -16,6 +16,7 @@ import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useOrderActions} from '../../../hooks/useOrderActions';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatAsOf, formatRelativeDay} from '../../../utils';
 import {OrderFilterBar} from './OrderFilterBar';
 import {SalesOrderCard} from './SalesOrderCard';
@@ -71,6 +72,7 @@ const SalesOrderList = observer(function SalesOrderList({parameters}) {
   const {t} = useTranslation();
   const {companyStore, salesOrderStore, syncStore} = useStores();
   const {currency, isSupervisor} = companyStore;
+  const refresh = useSyncRefresh();
   const {openOrder, startOrder} = useOrderActions();
   const [filter, setFilter] = useState(() => createFilter(parameters));
   const {clientId, ...clearableFilter} = filter;
@@ -112,19 +114,26 @@ const SalesOrderList = observer(function SalesOrderList({parameters}) {
   return (
     <ScreenContainer
       isScrollable={false}
-      header={<ListHeader clientId={clientId} newOrderAction={newOrderAction} />}>
+      header={
+        <ListHeader clientId={clientId} newOrderAction={newOrderAction} />
+      }>
       <OrderFilterBar
         filter={filter}
         onChange={changes => setFilter(current => ({...current, ...changes}))}
       />
       <PagedList
         // Another status, rep or period scrolls back to the top.
-        key={[filter.status, filter.repId, filter.startDate, filter.endDate].join()}
+        key={[
+          filter.status,
+          filter.repId,
+          filter.startDate,
+          filter.endDate,
+        ].join()}
         query={{...orders, isLoading: orders.isLoading || isHistoryLoading}}
         isGrouped={false}
         isFiltered={Object.values(clearableFilter).some(Boolean)}
         onClearFilters={() => setFilter(createFilter({clientId}))}
-        onRefresh={syncStore && (() => syncStore.syncNow())}
+        onRefresh={refresh}
         keyboardDismissMode="on-drag"
         header={
           isHistoryLoading && (
@@ -134,7 +143,11 @@ const SalesOrderList = observer(function SalesOrderList({parameters}) {
         empty={
           <EmptyListView
             icon="file-document-outline"
-            title={t(clientId ? 'orders.list.emptyClientTitle' : 'orders.list.emptyTitle')}
+            title={t(
+              clientId
+                ? 'orders.list.emptyClientTitle'
+                : 'orders.list.emptyTitle',
+            )}
             message={t('orders.list.emptyMessage')}
             action={newOrderAction}
           />
@@ -150,7 +163,12 @@ const SalesOrderList = observer(function SalesOrderList({parameters}) {
  * repId, from, to}`, each optional. New parameters reset the filters.
  */
 export function SalesOrderListScreen({route}) {
-  return <SalesOrderList key={JSON.stringify(route.params)} parameters={route.params} />;
+  return (
+    <SalesOrderList
+      key={JSON.stringify(route.params)}
+      parameters={route.params}
+    />
+  );
 }
 
 const styles = StyleSheet.create({dayHeader: {paddingBottom: SPACING.sm}});
