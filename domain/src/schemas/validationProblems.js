@@ -36,7 +36,6 @@ export const VALIDATION_MESSAGES = {
   tooManyLines: `exceeds ${MAX_ORDER_LINE_COUNT} lines`,
   tooManyStops: `exceeds ${MAX_ROUTE_STOP_COUNT} stops`,
   duplicateEntry: 'contains a duplicate',
-  usedByOtherProduct: 'belongs to another product',
 };
 
 /** Converts a ZodError to a list of `{field, code, message}`. */

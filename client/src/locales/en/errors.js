@@ -9,6 +9,8 @@ export const errors = {
     'Routebook connects only over HTTPS. Remove “http://” from the address',
   INVOICE_NUMBER_IN_USE: 'Earlier numbers are taken. Enter {{minimum}} or more',
   ORDER_NOT_CANCELLABLE: 'This order can no longer be cancelled.',
+  SKU_IN_USE: 'Another product, maybe an archived one, has this SKU.',
+  BARCODE_IN_USE: 'Another product, maybe an archived one, has this barcode.',
   ORDER_NOT_EDITABLE: 'This order can no longer be edited.',
   STORAGE_FULL:
     'There is no room to save on this phone. Free some space and try again.',

@@ -1,6 +1,5 @@
 export const goods = {
   outOfStock: 'Out of stock',
-  scan: 'Scan a barcode',
   offline: 'Offline',
   fromAccounting: 'From accounting, as of {{time}}',
   fields: {
@@ -19,7 +18,6 @@ export const goods = {
     includeZeroStock: 'Include zero stock',
     saveAsDefault: 'Save as default',
     filterSaved: 'Goods will open with this filter',
-    unknownCode: 'No product has this barcode',
     new: 'New product',
     add: 'Add product',
     import: 'Import from a spreadsheet',

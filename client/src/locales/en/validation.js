@@ -37,5 +37,4 @@ export const validation = {
   invoiceNumberIssued:
     'The backup has already used this number. Enter a higher one',
   duplicateEntry: 'The same entry is in the list twice',
-  usedByOtherProduct: 'Another product already has this code',
 };

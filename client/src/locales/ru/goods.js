@@ -1,6 +1,5 @@
 export const goods = {
   outOfStock: 'Нет в наличии',
-  scan: 'Сканировать штрихкод',
   offline: 'Нет сети',
   fromAccounting: 'Из учётной системы, на {{time}}',
   fields: {
@@ -19,7 +18,6 @@ export const goods = {
     includeZeroStock: 'С нулевым остатком',
     saveAsDefault: 'Запомнить',
     filterSaved: 'Товары будут открываться с этим фильтром',
-    unknownCode: 'Товара с таким штрихкодом нет',
     new: 'Новый товар',
     add: 'Добавить товар',
     import: 'Загрузить из таблицы',

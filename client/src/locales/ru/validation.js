@@ -36,5 +36,4 @@ export const validation = {
   tooManyStops: `В маршруте может быть не более ${MAX_ROUTE_STOP_COUNT} точек`,
   invoiceNumberIssued: 'Этот номер уже использован в копии. Укажите больший',
   duplicateEntry: 'Одна и та же запись указана дважды',
-  usedByOtherProduct: 'Этот код уже есть у другого товара',
 };

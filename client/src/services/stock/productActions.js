@@ -9,8 +9,11 @@ import {
   stockAdjustmentSchema,
 } from '@routebook/domain';
 import {productRepository} from '../../repositories/productRepository';
-import {createFieldError, parseInput} from '../AppError';
+import {AppError, parseInput} from '../AppError';
 import {createStockMove, saveProductsWithMoves} from './stockMoves';
+
+/** An import finds a product by its SKU, and a scan by its barcode. */
+const UNIQUE_FIELD_ERROR_CODES = {sku: 'SKU_IN_USE', barcode: 'BARCODE_IN_USE'};
 
 /** A product without stock; its balance then changes only through moves. */
 export function createEmptyProduct(id) {
@@ -31,9 +34,8 @@ function createAdjustmentMoves(product, adjustment) {
       ];
 }
 
-/** An import finds a product by its SKU and a scan by its barcode. */
 async function checkCodesAreUnused(transaction, product, storedProduct) {
-  for (const field of ['sku', 'barcode']) {
+  for (const [field, errorCode] of Object.entries(UNIQUE_FIELD_ERROR_CODES)) {
     const code = product[field];
     if (code && code !== storedProduct?.[field]) {
       const owners = await productRepository.listByCode(
@@ -42,7 +44,10 @@ async function checkCodesAreUnused(transaction, product, storedProduct) {
         code,
       );
       if (owners.some(owner => owner.id !== product.id)) {
-        throw createFieldError(field, 'usedByOtherProduct');
+        throw new AppError(
+          errorCode,
+          `Another product has the ${field} ${code}`,
+        );
       }
     }
   }

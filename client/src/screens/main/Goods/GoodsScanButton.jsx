@@ -39,7 +39,7 @@ export function GoodsScanButton() {
       <IconButton
         icon="barcode-scan"
         variant="tinted"
-        label={t('goods.scan')}
+        label={t('scanner.title')}
         onPress={() => setIsScanning(true)}
       />
       <BarcodeScanner
@@ -49,8 +49,8 @@ export function GoodsScanButton() {
         feedback={
           unknownCode && {
             tone: 'warning',
-            title: t('goods.list.unknownCode'),
-            message: unknownCode,
+            title: t('scanner.unknownTitle'),
+            message: t('scanner.unknownMessage', {code: unknownCode}),
           }
         }
         footer={

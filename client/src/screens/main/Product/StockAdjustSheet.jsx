@@ -4,22 +4,22 @@ import {
   stockAdjustmentSchema,
   sumDecimals,
 } from '@routebook/domain';
-import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  ActionButton,
   Banner,
   BottomSheet,
   FormField,
   SegmentedControl,
+  SubmitButton,
   ThemedText,
 } from '../../../components';
 import {createThemedStyles, RADIUS, SPACING} from '../../../constants';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useStores} from '../../../hooks/useStores';
-import {formatQuantity, getErrorText} from '../../../utils';
+import {formatQuantity} from '../../../utils';
 
 const REASONS = ['receipt', 'writeoff', 'count'];
 
@@ -55,7 +55,6 @@ function BalancePreview({product, values}) {
 function StockAdjustForm({product, onSaved}) {
   const {t} = useTranslation();
   const {catalogStore} = useStores();
-  const [saveError, setSaveError] = useState(null);
   const {control, setValue, submit} = useSchemaForm({
     schema: stockAdjustmentSchema,
     defaultValues: {reason: 'receipt', qty: ''},
@@ -64,6 +63,7 @@ function StockAdjustForm({product, onSaved}) {
       onSaved();
     },
   });
+  const submission = useAsyncAction(submit);
   const values = useWatch({control});
 
   return (
@@ -85,11 +85,7 @@ function StockAdjustForm({product, onSaved}) {
         suffix={product.unit}
       />
       <BalancePreview product={product} values={values} />
-      {saveError && <Banner tone="error" message={getErrorText(saveError)} />}
-      <ActionButton
-        label={t('common.actions.save')}
-        onPress={() => submit().catch(setSaveError)}
-      />
+      <SubmitButton label={t('common.actions.save')} submission={submission} />
     </>
   );
 }

@@ -16,7 +16,7 @@ export function BarcodeField({control, onScan}) {
         right={
           <IconButton
             icon="barcode-scan"
-            label={t('goods.scan')}
+            label={t('scanner.title')}
             onPress={() => setIsScanning(true)}
           />
         }

@@ -45,6 +45,7 @@ export function ProductForm({header, product}) {
   const {control, formState, setValue, submit} = useSchemaForm({
     schema: productSchema,
     defaultValues: getFormValues(product),
+    fieldsByErrorCode: {SKU_IN_USE: 'sku', BARCODE_IN_USE: 'barcode'},
     async onSubmit(values) {
       await catalogStore.saveProduct({...values, id});
       showToast(t('goods.edit.saved'));
