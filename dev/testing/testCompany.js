@@ -132,3 +132,10 @@ export function buildOrderUpload({clients, products}, fields = {}) {
     ...orderFields,
   };
 }
+
+/** Uploads an order as `user`, and returns the stored record. */
+export async function storeOrder(company, user, fields) {
+  const upload = buildOrderUpload(company, fields);
+  const {body} = await user.api.post('/orders').send(upload).expect(200);
+  return body;
+}

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {connectClient} from '../../backend/src/config/database.js';
+import {waitUntil} from './waitUntil.js';
 
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@127.0.0.1:5432/postgres';
@@ -39,4 +40,17 @@ export async function createTestDatabase() {
     url: await ensureDatabase(name),
     drop: () => runStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
+}
+
+/** Waits until a query in `database` waits for a lock. Returns its process id. */
+export async function waitForBlockedQuery({database}) {
+  const {pid} = await waitUntil(() =>
+    database('pg_stat_activity')
+      .where({
+        wait_event_type: 'Lock',
+        datname: database.raw('current_database()'),
+      })
+      .first('pid'),
+  );
+  return pid;
 }

@@ -17,3 +17,7 @@ export async function pullAll(user, since) {
   ]);
   return {...pages.at(-1), ...Object.fromEntries(lists), pages};
 }
+
+export function listRecords(page) {
+  return SYNCED_TABLES.flatMap(table => page[table]);
+}

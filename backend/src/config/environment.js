@@ -7,6 +7,7 @@ const ENCRYPTION_KEY_BYTE_COUNT = 32;
 const KEY_MESSAGE =
   'must be 32 bytes in base64; create one with `openssl rand -base64 32`';
 const URL_MESSAGE = 'must be a URL such as postgres://user:password@host/name';
+const PROXY_MESSAGE = 'must be the number of proxies, or their addresses';
 const PORT_MESSAGE = 'must be an integer from 0 to 65535';
 
 function splitList(text) {
@@ -16,12 +17,37 @@ function splitList(text) {
     .filter(Boolean);
 }
 
-/** Returns a value for Express's `trust proxy` setting. */
+/** Returns a hop count, a list of proxy addresses, or false for no proxy. */
 function parseTrustProxy(text) {
   // Express's own `true` would believe an address that any client can forge.
   const hopCount = {true: 1, false: 0}[text] ?? Number(text);
-  return Number.isInteger(hopCount) ? hopCount > 0 && hopCount : text;
+  return Number.isInteger(hopCount) ? hopCount || false : splitList(text);
 }
+
+const proxyAddressSchema = z.union(
+  [
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  PROXY_MESSAGE,
+);
+
+const trustProxySchema = z
+  .string()
+  .transform(parseTrustProxy)
+  .pipe(
+    z.union(
+      [
+        z.literal(false),
+        z.int().positive(PROXY_MESSAGE),
+        z.array(proxyAddressSchema).min(1, PROXY_MESSAGE),
+      ],
+      PROXY_MESSAGE,
+    ),
+  );
 
 const databaseSchema = z.object({
   DATABASE_URL: z.string(URL_MESSAGE).regex(/^postgres(ql)?:\/\//, URL_MESSAGE),
@@ -41,7 +67,7 @@ const serverSchema = databaseSchema.extend({
     .default(3000),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+  TRUST_PROXY: trustProxySchema.default(false),
   ACCOUNTING_ALLOWED_HOSTS: z.string().transform(splitList).default([]),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])

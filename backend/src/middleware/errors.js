@@ -1,13 +1,14 @@
 import {ApiError} from '../utils/ApiError.js';
 
-/** Socket errors, and PostgreSQL's connection, resource and shutdown classes. */
-const CONNECTION_CODE_PATTERN = /^(E[A-Z_]+|(08|53|57P)\w+)$/;
+/** System errors of a socket, such as ECONNREFUSED. */
+const CONNECTION_CODE_PATTERN = /^E(?!RR_)[A-Z_]+$/;
 /** pg and knex report a lost connection without a code. */
 const CONNECTION_MESSAGE_PATTERN =
   /Connection terminated|not queryable|timeout expired|Timeout acquiring/;
 
-function isConnectionError({code, message}) {
+function isConnectionError({severity, code, message}) {
   return (
+    severity === 'FATAL' ||
     CONNECTION_CODE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(message)
   );

@@ -1,30 +1,17 @@
 import {createId} from '@routebook/domain';
-import {
-  buildOrderUpload,
-  getOutcome,
-  pullAll,
-} from '../../../dev/testing/index.js';
+import {getOutcome, pullAll, storeOrder} from '../../../dev/testing/index.js';
 import {setUpServerFixture} from '../../../dev/testing/serverFixture.js';
 
 const {server, company} = setUpServerFixture();
 
-function postOrder() {
-  return company.rep.api
-    .post('/orders')
-    .send(buildOrderUpload(company))
-    .expect(200);
-}
-
 describe('users', () => {
   function postUser(fields) {
-    return company.admin.api
-      .post('/users')
-      .send({
-        name: 'Nina',
-        email: `${createId()}@example.com`,
-        role: 'rep',
-        ...fields,
-      });
+    return company.admin.api.post('/users').send({
+      name: 'Nina',
+      email: `${createId()}@example.com`,
+      role: 'rep',
+      ...fields,
+    });
   }
 
   function patchUser(user, changes, caller = company.admin) {
@@ -96,7 +83,7 @@ describe('users', () => {
   });
 
   test('a deactivated user is refused, and their orders remain', async () => {
-    await postOrder();
+    await storeOrder(company, company.rep);
 
     await patchUser(company.rep, {active: false}).expect(200);
 
@@ -152,11 +139,11 @@ describe('company', () => {
   test('the next order uses the new prefix and counter', async () => {
     await patchCompany({invoicePrefix: '26/', nextInvoiceNo: 500}).expect(200);
 
-    expect((await postOrder()).body.number).toBe('26/500');
+    expect((await storeOrder(company, company.rep)).number).toBe('26/500');
   });
 
   test('the counter cannot go down', async () => {
-    await postOrder();
+    await storeOrder(company, company.rep);
 
     const {body} = await patchCompany({nextInvoiceNo: 1});
 
@@ -168,7 +155,7 @@ describe('company', () => {
 
   test('a prefix that would spell an issued number again is refused', async () => {
     await patchCompany({invoicePrefix: 'A1', nextInvoiceNo: 5}).expect(200);
-    await postOrder();
+    await storeOrder(company, company.rep);
 
     const {body} = await patchCompany({invoicePrefix: 'A'});
 

@@ -38,9 +38,9 @@ export const VALIDATION_MESSAGES = {
   duplicateEntry: 'contains a duplicate',
 };
 
-/** Converts a ZodError to a list of `{field, code, message}`. */
+/** Converts a ZodError to a list of distinct `{field, code, message}`. */
 export function getValidationProblems(zodError) {
-  return zodError.issues.map(issue => {
+  const problems = zodError.issues.map(issue => {
     const field = issue.path.join('.');
     const code = Object.hasOwn(VALIDATION_MESSAGES, issue.message)
       ? issue.message
@@ -51,4 +51,7 @@ export function getValidationProblems(zodError) {
       message: `${field || 'body'} ${VALIDATION_MESSAGES[code]}`,
     };
   });
+  return [
+    ...new Map(problems.map(problem => [problem.message, problem])).values(),
+  ];
 }
