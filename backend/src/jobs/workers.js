@@ -33,8 +33,16 @@ export async function runWorkers({
         noHandleSignals: true,
         pollInterval: POLL_INTERVAL_MS,
         logger: createWorkerLogger(logger),
-        // One query polls for all the workers.
-        preset: {worker: {localQueue: {size: concurrency}}},
+        preset: {
+          worker: {
+            // One query polls for all the workers.
+            localQueue: {size: concurrency},
+            // Without batching, a failure of these writes is an unhandled
+            // rejection, and `stop` does not wait for them.
+            completeJobBatchDelay: 0,
+            failJobBatchDelay: 0,
+          },
+        },
       });
       await Promise.race([runner.promise, aborted(signal, runner)]);
       if (signal.aborted) {

@@ -11,10 +11,6 @@ function selectPendingClients(database) {
   return database('clients').whereRaw(`"syncState" = 'pending'`);
 }
 
-export function findRow(database, table, {companyId, id}) {
-  return database(table).where({companyId, id}).first();
-}
-
 /** Updates columns that phones do not see, so the row keeps its revision. */
 export function updateInternalColumns(database, table, row, changes) {
   return database(table)

@@ -188,15 +188,13 @@ describe('check-ins', () => {
 
 describe('plans', () => {
   function putPlan(id, fields) {
-    return company.supervisor.api
-      .put(`/plans/${id}`)
-      .send({
-        repId: company.rep.id,
-        month: '2026-01',
-        targetSum: '1000',
-        targetVisits: 40,
-        ...fields,
-      });
+    return company.supervisor.api.put(`/plans/${id}`).send({
+      repId: company.rep.id,
+      month: '2026-01',
+      targetSum: '1000',
+      targetVisits: 40,
+      ...fields,
+    });
   }
 
   test('stay one per rep and month, and the last write wins', async () => {

@@ -35,8 +35,9 @@ const orderResultSchema = z.discriminatedUnion('status', [
   rejectionSchema.extend({version: z.int()}),
 ]);
 
+/** A refusal is recognized by its body, whatever its HTTP status. */
 function parseResponse(schema, {status, body}) {
-  if (status >= 300) {
+  if (status >= 300 && body?.status !== 'rejected') {
     throw createStatusError(status);
   }
   return parseResponseBody(schema, body);

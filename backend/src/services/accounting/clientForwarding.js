@@ -2,7 +2,7 @@ import {externalIdSchema} from '../../accounting/catalogRows.js';
 import {parseResponseBody} from '../../accounting/AccountingError.js';
 import {findClientByExternalId} from '../../models/catalogModel.js';
 import {publishEvent} from '../../models/eventModel.js';
-import {findRow} from '../../models/forwardingModel.js';
+import {findRecord} from '../../models/recordModel.js';
 import {updateSyncedRow, withCompanyLock} from '../../models/revisionModel.js';
 import {sanitizeText} from './accountingRun.js';
 
@@ -44,10 +44,15 @@ function saveClientResult(run, sentClient, result) {
     database,
     runCompany.id,
     async (transaction, company) => {
-      const client = await findRow(transaction, 'clients', sentClient);
+      const client = await findRecord(
+        transaction,
+        'clients',
+        sentClient.companyId,
+        sentClient.id,
+      );
       // A refresh may have linked the client while the call was in progress.
       if (
-        getClientExternalId(client) ||
+        client.syncState === 'synced' ||
         company.accountingGeneration !== runCompany.accountingGeneration
       ) {
         return client;
@@ -72,10 +77,10 @@ function saveClientResult(run, sentClient, result) {
   );
 }
 
-/** Sends a client to accounting unless it is linked, and returns its new row. */
+/** Sends a client to accounting unless it is synced, and returns its new row. */
 export async function forwardClient(run, {companyId, id}) {
-  const client = await findRow(run.database, 'clients', {companyId, id});
-  if (getClientExternalId(client) || client.archived) {
+  const client = await findRecord(run.database, 'clients', companyId, id);
+  if (client.syncState === 'synced') {
     return client;
   }
   const fields = FORWARDED_FIELDS.map(field => [field, client[field]]);

@@ -141,3 +141,14 @@ test('archives a new client that accounting matches to a listed one, and sends i
   expect(accounting.getDocuments()).toMatchObject([{clientExternalId: 'C2'}]);
   expect((await company.getRow('clients', {id})).archived).toBe(true);
 });
+
+test('settles an edit of a client that was archived as a duplicate', async () => {
+  const id = createId();
+  accounting.catalog.clients[1].clientId = id;
+  await waitForClient(await company.saveClient({id}), {archived: true});
+
+  await company.saveClient({id, note: 'Edited'});
+
+  const client = await waitForClient({id}, {syncState: 'synced'});
+  expect(client).toMatchObject({archived: true, note: 'Edited'});
+});

@@ -6,10 +6,10 @@ import {
   findDueClients,
   findDueOrders,
   findNextForwardingTime,
-  findRow,
   getTimeAfter,
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
+import {findRecord} from '../../models/recordModel.js';
 import {withCompanyLock} from '../../models/revisionModel.js';
 import {createRun, reportFailure} from './accountingRun.js';
 import {forwardClient} from './clientForwarding.js';
@@ -17,7 +17,6 @@ import {forwardOrder} from './orderForwarding.js';
 
 /** After this many records a company yields its worker to the others. */
 const BATCH_SIZE = 25;
-const FORWARDERS = {orders: forwardOrder, clients: forwardClient};
 
 /** A retry that was requested during a failing call must not be postponed. */
 function isSameInstant(left, right) {
@@ -35,7 +34,12 @@ async function findDueWork(database, companyId) {
 
 function postponeRecord({database}, {table, row}) {
   return withCompanyLock(database, row.companyId, async transaction => {
-    const storedRow = await findRow(transaction, table, row);
+    const storedRow = await findRecord(
+      transaction,
+      table,
+      row.companyId,
+      row.id,
+    );
     if (isSameInstant(storedRow.nextAttemptAt, row.nextAttemptAt)) {
       const failureCount = storedRow.failureCount + 1;
       await updateInternalColumns(transaction, table, row, {
@@ -54,7 +58,12 @@ function postponeRecord({database}, {table, row}) {
 async function forwardWork(run, work) {
   for (const {table, row} of work) {
     try {
-      await FORWARDERS[table](run, row);
+      if (table === 'clients') {
+        await forwardClient(run, row);
+      } else if (!(await forwardOrder(run, row))) {
+        // The next run reads it again, still ahead of the later orders.
+        break;
+      }
     } catch (error) {
       const failure = reportFailure(run, row.companyId, error);
       await run.connector.checkConnection();

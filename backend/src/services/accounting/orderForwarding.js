@@ -2,9 +2,9 @@ import {toMoney} from '@routebook/domain';
 import {AccountingError} from '../../accounting/AccountingError.js';
 import {
   findOrderReferences,
-  findRow,
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
+import {findRecord} from '../../models/recordModel.js';
 import {withCompanyLock} from '../../models/revisionModel.js';
 import {forwardClient, getClientExternalId} from './clientForwarding.js';
 import {isStaleRejection, saveOrderResult} from './orderResults.js';
@@ -52,7 +52,12 @@ function findMissingLink(order, client, document) {
  */
 function recordProgress({database}, sentOrder, changes) {
   return withCompanyLock(database, sentOrder.companyId, async transaction => {
-    const order = await findRow(transaction, 'orders', sentOrder);
+    const order = await findRecord(
+      transaction,
+      'orders',
+      sentOrder.companyId,
+      sentOrder.id,
+    );
     const isUnchanged = ['status', 'version', 'remoteId'].every(
       column => order[column] === sentOrder[column],
     );
@@ -92,10 +97,10 @@ async function withdrawOrder(run, document) {
 
 /** Returns the order's next result, or null if it must be read again. */
 async function requestResult(run, order) {
-  const clientKey = {companyId: order.companyId, id: order.clientId};
+  const {companyId, clientId} = order;
   const client = order.cancelRequested
-    ? await findRow(run.database, 'clients', clientKey)
-    : await forwardClient(run, clientKey);
+    ? await findRecord(run.database, 'clients', companyId, clientId)
+    : await forwardClient(run, {companyId, id: clientId});
   const document = await buildDocument(run, order, client);
   if (order.cancelRequested) {
     return withdrawOrder(run, document);
@@ -108,7 +113,7 @@ async function requestResult(run, order) {
     }
   }
   // The client was edited while accounting refused its previous fields.
-  if (client.syncState === 'pending' && !client.archived) {
+  if (client.syncState === 'pending') {
     return null;
   }
   const reason = findMissingLink(order, client, document);
@@ -117,10 +122,14 @@ async function requestResult(run, order) {
     : submitOrder(run, order, document);
 }
 
-/** Submits, polls or withdraws a waiting order. Its client goes first. */
+/**
+ * Submits, polls or withdraws a waiting order; its client goes first. Returns
+ * false if the `order` row was out of date.
+ */
 export async function forwardOrder(run, order) {
   const result = await requestResult(run, order);
   if (result) {
     await saveOrderResult(run, order, result);
   }
+  return Boolean(result);
 }

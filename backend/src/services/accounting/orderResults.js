@@ -2,10 +2,10 @@ import {AccountingError} from '../../accounting/AccountingError.js';
 import {externalMoneySchema} from '../../accounting/catalogRows.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {
-  findRow,
   getTimeAfter,
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
+import {findRecord} from '../../models/recordModel.js';
 import {updateSyncedRow, withCompanyLock} from '../../models/revisionModel.js';
 import {sanitizeText} from './accountingRun.js';
 
@@ -62,7 +62,12 @@ export async function saveOrderResult({database}, sentOrder, result) {
   }
   const {companyId, repId} = sentOrder;
   await withCompanyLock(database, companyId, async transaction => {
-    const order = await findRow(transaction, 'orders', sentOrder);
+    const order = await findRecord(
+      transaction,
+      'orders',
+      companyId,
+      sentOrder.id,
+    );
     if (
       FINAL_STATUSES.includes(order.status) ||
       isStaleRejection(order, result)
