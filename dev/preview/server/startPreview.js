@@ -7,7 +7,7 @@ import {createPdfPrinter} from './pdfPrinter.js';
 import {createViteConfig} from './viteConfig.js';
 
 const HOST = '127.0.0.1';
-const API_PATH_PATTERN = `^(?!${PREVIEW_BASE_PATH}|${TOOLS_PATH}|/$|/\\?)`;
+const API_PATH_PATTERN = `^(?!${PREVIEW_BASE_PATH})`;
 
 /** Gives the socket's handshake the Bearer header that a phone sends. */
 function moveTokenToHeader(request) {
@@ -33,8 +33,11 @@ function createToolsPlugin({pdfPrinter, environment, onAccountingBehavior}) {
     response.type('pdf').send(await pdfPrinter.printPdf(request.body.html));
   });
 
+  const app = express().use(TOOLS_PATH, tools);
+  app.get('/', (request, response) => response.redirect(PREVIEW_BASE_PATH));
+
   function mountTools(server) {
-    server.middlewares.use(TOOLS_PATH, tools);
+    server.middlewares.use(app);
   }
   return {
     name: 'preview-tools',

@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
-import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {PREVIEW_BASE_PATH} from '../paths.js';
+import {createWorkletsPlugin} from './workletsPlugin.js';
 
 const SOURCE_EXTENSIONS = ['.mjs', '.js', '.jsx', '.ts', '.tsx'];
 /** Libraries ship their browser code in `.web` files. */
@@ -11,32 +11,6 @@ const EXTENSIONS = [
   '.json',
 ];
 const MODULE_TYPES = {'.js': 'jsx'};
-const WORKLET_PATH =
-  /(client\/src|node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables))\/[^?]*\.jsx?$/;
-const WORKLET_SOURCE =
-  /worklet|reanimated|gesture-handler|useAnimated|useDerivedValue/i;
-
-/** Without this Babel plugin, animation and dragging silently do nothing. */
-function createWorkletsPlugin() {
-  return {
-    name: 'worklets',
-    enforce: 'pre',
-    async transform(source, id) {
-      if (!WORKLET_PATH.test(id) || !WORKLET_SOURCE.test(source)) {
-        return null;
-      }
-      const {code, map} = await transformAsync(source, {
-        filename: id,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: {plugins: ['jsx']},
-        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
-      });
-      return {code, map};
-    },
-  };
-}
 
 export function createViteConfig({
   isDevelopment,
