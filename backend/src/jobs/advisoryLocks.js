@@ -13,19 +13,20 @@ const KEEPALIVE_SQL = `SET tcp_keepalives_idle = 10;
  */
 export function createAdvisoryLocks({databaseUrl, logger}) {
   // PostgreSQL grants a session its own lock again, so it is tracked here too.
-  const heldLockNames = new Set();
+  const controllersByLockName = new Map();
   let currentSession = null;
   let isClosed = false;
 
   function openSession() {
     const client = new pg.Client(getConnectionOptions(databaseUrl));
-    const controller = new AbortController();
+    let isOpen = true;
     let lastQuery = client.connect().then(() => client.query(KEEPALIVE_SQL));
 
     function closeSession(error) {
-      if (!controller.signal.aborted) {
+      if (isOpen) {
+        isOpen = false;
         currentSession = null;
-        controller.abort(error);
+        controllersByLockName.forEach(controller => controller.abort(error));
       }
       return client.end();
     }
@@ -49,7 +50,7 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
       logger.warn({err: error}, 'The advisory lock connection failed');
       closeSession(error);
     });
-    return {callLockFunction, closeSession, signal: controller.signal};
+    return {callLockFunction, closeSession};
   }
 
   /**
@@ -57,13 +58,15 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
    * `signal` aborts if the lock is lost.
    */
   async function tryWithLock(lockName, work) {
-    if (isClosed || heldLockNames.has(lockName)) {
+    if (isClosed || controllersByLockName.has(lockName)) {
       return false;
     }
-    heldLockNames.add(lockName);
+    const controller = new AbortController();
+    const {signal} = controller;
+    controllersByLockName.set(lockName, controller);
     try {
       currentSession ??= openSession();
-      const {callLockFunction, signal} = currentSession;
+      const {callLockFunction} = currentSession;
       if (!(await callLockFunction('pg_try_advisory_lock', lockName))) {
         return false;
       }
@@ -76,7 +79,7 @@ export function createAdvisoryLocks({databaseUrl, logger}) {
       }
       return true;
     } finally {
-      heldLockNames.delete(lockName);
+      controllersByLockName.delete(lockName);
     }
   }
 
