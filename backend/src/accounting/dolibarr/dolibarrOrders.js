@@ -5,7 +5,6 @@ import {FOR_SALE_FILTER} from './dolibarrProducts.js';
 import {fetchValidationWarehouseId} from './dolibarrStock.js';
 
 const ORDER_STATUS_DRAFT = '0';
-const RANK_LAST = -1;
 /** Keeps the URL of a product lookup within web servers' limits. */
 const IDS_PER_REQUEST = 200;
 const PRODUCT_FIELDS = [
@@ -87,7 +86,6 @@ export function createOrderStore(api) {
       const {tva_tx: taxRate, default_vat_code: taxCode} = product;
       return {
         ref_ext: getLineReference(order, index),
-        rang: RANK_LAST,
         fk_product: product.id,
         product_type: product.type,
         fk_unit: product.fk_unit,
