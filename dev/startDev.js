@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import {createDatabase} from '../backend/src/config/database.js';
 import {readConfig} from '../backend/src/config/environment.js';
 import {createLogger} from '../backend/src/config/logger.js';
@@ -9,7 +8,7 @@ import {readCatalogFile} from './launcher/catalogFile.js';
 import {startDevAccounting} from './launcher/devAccounting.js';
 import {loadOrSeedDemoTeam} from './launcher/devCompany.js';
 import {readFreePort, startLanRelay} from './launcher/ports.js';
-import {runLauncher} from './launcher/runLauncher.js';
+import {readOptions, runLauncher} from './launcher/runLauncher.js';
 import {printSummary, TEST_LOGINS} from './launcher/testLogins.js';
 import {startPreview} from './preview/server/startPreview.js';
 import {connectAccounting, ensureDatabase} from './testing/index.js';
@@ -25,7 +24,7 @@ const DEFAULT_ENVIRONMENT = {
 };
 
 runLauncher(async addCleanup => {
-  const {values: options} = parseArgs({options: OPTIONS});
+  const options = readOptions(OPTIONS);
   const catalogFile =
     options.catalog && (await readCatalogFile(options.catalog));
   const serverPort = await readFreePort('PORT');

@@ -1,12 +1,11 @@
-import {parseArgs} from 'node:util';
 import {readFreePort, startLanRelay} from './launcher/ports.js';
-import {runLauncher} from './launcher/runLauncher.js';
+import {readOptions, runLauncher} from './launcher/runLauncher.js';
 import {printSummary, TEST_LOGINS} from './launcher/testLogins.js';
 import {startMockBackend} from './mockBackend/startMockBackend.js';
 import {startPreview} from './preview/server/startPreview.js';
 
 runLauncher(async addCleanup => {
-  const {values: options} = parseArgs({options: {lan: {type: 'boolean'}}});
+  const options = readOptions({lan: {type: 'boolean'}});
   const port = await readFreePort('PORT');
   const backend = await startMockBackend({port});
   addCleanup(backend.close);
