@@ -29,7 +29,7 @@ function mockNativeModule({results = {}} = {}) {
 function mockDamagedFile() {
   const nativeModule = mockNativeModule();
   nativeModule.open.mockImplementation((options, onSuccess, onFailure) =>
-    setImmediate(onFailure, 'Unable to open database'),
+    setImmediate(onFailure, 'Unable to open database: file is not a database'),
   );
   return nativeModule;
 }
@@ -117,10 +117,10 @@ test('rejects a statement after close', async () => {
   await expect(connection.execute('SELECT 2')).rejects.toThrow('is closed');
 });
 
-test('rejects when the file cannot be opened', async () => {
+test('rejects with the native reason when the file cannot be opened', async () => {
   mockDamagedFile();
   await expect(database.open(createName())).rejects.toThrow(
-    'SQLite open failed',
+    'file is not a database',
   );
 });
 
