@@ -24,10 +24,8 @@ tr, .summary { page-break-inside: avoid; }
 .multiline { white-space: pre-line; }
 .label {
   color: #5c6270;
-  font-size: 10px;
+  font-size: 11px;
   font-weight: 600;
-  letter-spacing: 0.6px;
-  text-transform: uppercase;
 }
 .heading { border-bottom: 2px solid #0065d4; padding-bottom: 16px; }
 h1 { color: #0065d4; font-size: 28px; line-height: 34px; }
