@@ -3,7 +3,7 @@ export const files = {
     title: 'Your data',
     backUp: 'Back up',
     lastBackup: 'Last backup: {{time}}',
-    noBackup: 'No backup yet. Your data is only on this phone.',
+    noBackup: 'No backup yet. Keep a copy off this phone.',
     backupDone: 'Backup shared',
     restore: 'Restore from a backup',
     import: 'Import from a spreadsheet',
@@ -101,8 +101,8 @@ export const files = {
       },
       updateBalancesHint: {
         products:
-          'Goods with another balance in the file: {{value}}. Each change is recorded as a stock count.',
-        clients: 'Clients with another debt in the file: {{value}}.',
+          'The file’s balance differs for {{value}} of your goods. Each change is recorded as a stock count.',
+        clients: 'The file’s debt differs for {{value}} of your clients.',
       },
       upToDate: 'Nothing to add or change from this file.',
       noRows: 'The file has no rows under its column titles.',
@@ -162,7 +162,7 @@ export const files = {
       'Pick the file that you saved with “Back up”. You’ll see what it holds before anything is replaced.',
     chooseFile: 'Choose a backup',
     refused: 'Nothing was changed',
-    backupOf: 'Backup of {{time}}',
+    backupOf: 'Backup · {{time}}',
     warningTitle: 'This replaces everything on this phone',
     warning:
       'Goods, stock history, clients, orders and company details go back to the backup. Anything newer is lost.',

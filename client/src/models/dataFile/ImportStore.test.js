@@ -199,6 +199,11 @@ describe('the steps before the preview', () => {
     expect(mapping.isComplete).toBe(true);
   });
 
+  test('a file without column titles keeps its first row', async () => {
+    const {mapping} = await pickFile('Tea,3.60\nSalt,1');
+    expect(mapping.table.rows).toHaveLength(2);
+  });
+
   test('a chosen column leaves the field that had it', async () => {
     const {mapping} = await pickFile('Name,Price\nTea,5');
     mapping.setColumn('balance', 1);

@@ -3,6 +3,10 @@ import {getCellText, hasContent} from './cells';
 import {IMPORT_FIELDS} from './importFields';
 import {HEADER_SEARCH_ROW_COUNT} from './limits';
 
+/** The `headerIndex` of a sheet whose first row is already data. */
+export const NO_HEADER = -1;
+
+const NUMBER_PATTERN = /^\d[\d\s.,]*$/;
 /** The unit in "Price (USD)" or "Цена, руб." */
 const HEADER_SUFFIX_PATTERN = /\s*(\(.*\)|, [^,;|\t]*)$/s;
 const IGNORED_CHARACTER_PATTERN = /[ \n_.:#*/-]/g;
@@ -72,30 +76,33 @@ function findIndexOfMaximum(values) {
 }
 
 /**
- * Returns the index in `rows` of the first row with the most known headers. A
- * title such as "Товары" is narrower than the table, so it does not count.
+ * Returns the index in `rows` of the first row with the most known headers, or
+ * NO_HEADER if that row has numbers and no known header.
  */
 export function findHeaderIndex(entity, rows) {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const widths = candidates.map(({cells}) => cells.filter(hasContent).length);
-  const minimumWidth = Math.ceil(Math.max(...widths) / 2);
-  return findIndexOfMaximum(
-    candidates.map(({cells}, index) => {
-      const columnCount = countColumns(entity, cells);
-      const isWide = widths[index] >= minimumWidth;
-      // Among equals, a row of several cells beats a single cell.
-      return columnCount > 1 || isWide
-        ? columnCount * 2 + Math.min(widths[index] - 1, 1)
-        : -1;
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({cells}) => ({
+    cells,
+    width: cells.filter(hasContent).length,
+    knownCount: countColumns(entity, cells),
+  }));
+  const tableWidth = Math.max(...candidates.map(({width}) => width));
+  const headerIndex = findIndexOfMaximum(
+    candidates.map(({width, knownCount}) => {
+      // A title such as "Товары" is a known header too, but a narrow row.
+      const isTitle = knownCount < 2 && width <= tableWidth / 2;
+      return isTitle ? -1 : knownCount;
     }),
   );
+  const {cells, knownCount} = candidates[headerIndex];
+  const hasNumbers = cells.some(cell => NUMBER_PATTERN.test(getCellText(cell)));
+  return knownCount === 0 && hasNumbers ? NO_HEADER : headerIndex;
 }
 
 /** Returns the index of the sheet that looks most like a list of `entity`. */
 export function findSheetIndex(entity, sheets) {
   return findIndexOfMaximum(
     sheets.map(({rows}) =>
-      countColumns(entity, rows[findHeaderIndex(entity, rows)].cells),
+      countColumns(entity, rows[findHeaderIndex(entity, rows)]?.cells ?? []),
     ),
   );
 }

@@ -16,7 +16,7 @@ export const IMPORT_FIELDS = {
   products: {
     name: {
       headers:
-        'product name, item name, name, наименование товара, название товара, наименование, название, номенклатура, товар, товары, продукт, product, item, goods, title, наименование*, название*, product description, item description, description, описание',
+        'product name, item name, name, наименование товара, название товара, наименование, название, номенклатура, товар, товары, продукт, product, products, item, items, goods, title, наименование*, название*, product description, item description, description, описание',
     },
     sku: {
       isCode: true,
@@ -52,11 +52,11 @@ export const IMPORT_FIELDS = {
   clients: {
     name: {
       headers:
-        'company name, client name, customer name, business name, контрагент, company, client, customer, клиент, покупатель, организация, компания, organization, organisation, наименование, название, name, shop, store, магазин, торговая точка, наименование*, название*, full name, фио, имя, contact name',
+        'company name, client name, customer name, business name, контрагент, company, client, clients, customer, customers, клиент, клиенты, покупатель, организация, компания, organization, organisation, наименование, название, name, shop, store, магазин, торговая точка, наименование*, название*, full name, фио, имя, contact name',
     },
     address: {
       headers:
-        'delivery address, shipping address, адрес доставки, фактический адрес, address, адрес, street address, street, улица, address*, адрес*, billing address, юридический адрес',
+        'delivery address*, shipping address*, адрес доставки*, фактический адрес*, address, адрес, street address, street, улица, address*, адрес*, billing address, юридический адрес',
     },
     city: {headers: 'city, town, город, населенный пункт'},
     phone: {

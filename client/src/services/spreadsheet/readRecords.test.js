@@ -75,6 +75,12 @@ describe('cells', () => {
     expect(readValues(Buffer.from(text, encoding))[0].name).toBe('Café');
   });
 
+  test('reads full-width digits and a code saved as a float', () => {
+    expect(readValues('Name,EAN,Stock\nTea,4601234.0,３９')).toEqual([
+      {name: 'Tea', barcode: '4601234', balance: '39'},
+    ]);
+  });
+
   test('treats NULL as blank', () => {
     expect(
       readValues('companyName,phone\nHarbour Deli,NULL', {entity: 'clients'}),

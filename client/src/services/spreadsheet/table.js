@@ -3,9 +3,6 @@ import {getCellText, hasContent} from './cells';
 import {assertDataRowCount} from './limits';
 import {detectDecimalSeparator} from './numbers';
 
-/** The `headerIndex` of a sheet whose first row is already data. */
-export const NO_HEADER = -1;
-
 /** Splits the rows of sheet `sheetIndex` into the header and the data below. */
 export function createTable(spreadsheet, sheetIndex, headerIndex) {
   const sheetRows = spreadsheet.sheets[sheetIndex].rows;

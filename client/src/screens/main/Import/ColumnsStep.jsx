@@ -12,8 +12,7 @@ import {formatQuantity} from '../../../utils';
 import {ChoiceRow} from './ChoiceRow';
 import {LayoutChoices} from './LayoutChoices';
 import {SeparatorQuestion} from './SeparatorQuestion';
-
-const MAX_SAMPLE_LENGTH = 40;
+import {shortenText} from './shortenText';
 
 const FieldRow = observer(({mapping, fieldName}) => {
   const {t} = useTranslation();
@@ -21,11 +20,12 @@ const FieldRow = observer(({mapping, fieldName}) => {
   const isRequired = fieldName === 'name';
   const columnOptions = mapping.availableColumns.map(column => ({
     value: column.index,
-    label: column.header || t('files.import.columns.column', column),
+    label:
+      shortenText(column.header) || t('files.import.columns.column', column),
     description:
       column.sample &&
       t('files.import.columns.sample', {
-        sample: column.sample.slice(0, MAX_SAMPLE_LENGTH),
+        sample: shortenText(column.sample),
       }),
   }));
   const noColumnOption = {

@@ -37,6 +37,7 @@ export const ImportScreen = observer(({route}) => {
       store={store}
       header={
         <ScreenHeader
+          left={store.step === 'saving' ? false : undefined}
           title={t(`files.import.title.${store.entity}`)}
           subtitle={store.step === 'file' ? null : store.fileName}
         />

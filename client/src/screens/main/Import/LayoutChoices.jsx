@@ -2,10 +2,11 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {RowGroup} from '../../../components';
 import {getCellText} from '../../../services/spreadsheet/cells';
+import {NO_HEADER} from '../../../services/spreadsheet/columns';
 import {ENCODINGS} from '../../../services/spreadsheet/decodeText';
 import {HEADER_SEARCH_ROW_COUNT} from '../../../services/spreadsheet/limits';
-import {NO_HEADER} from '../../../services/spreadsheet/table';
 import {ChoiceRow} from './ChoiceRow';
+import {shortenText} from './shortenText';
 
 /** Lets the trader correct the guessed sheet, header row and encoding. */
 export const LayoutChoices = observer(({mapping}) => {
@@ -16,7 +17,9 @@ export const LayoutChoices = observer(({mapping}) => {
     .map(({number, cells}, index) => ({
       value: index,
       label: t('files.import.columns.row', {number}),
-      description: cells.map(getCellText).filter(Boolean).join(' · '),
+      description: shortenText(
+        cells.map(getCellText).filter(Boolean).join(' · '),
+      ),
     }));
 
   return (

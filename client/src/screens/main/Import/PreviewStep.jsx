@@ -85,13 +85,14 @@ export const PreviewStep = observer(({store, header}) => {
             />
           </RowGroup>
         )}
-        {entries.length === 0 ? (
+        {entries.length === 0 && balanceDifferenceCount === 0 && (
           <Banner
             message={t(
               `files.import.preview.${hasRows ? 'upToDate' : 'noRows'}`,
             )}
           />
-        ) : (
+        )}
+        {entries.length > 0 && (
           <>
             <SectionHeader
               title={t('files.import.preview.title')}

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, PagedList, SectionHeader} from '../../../components';
-
-const MAX_CELL_TEXT_LENGTH = 30;
+import {shortenText} from './shortenText';
 
 function SkippedRow({rowNumber, name, cause, fieldName, text, firstRowNumber}) {
   const {t} = useTranslation();
@@ -12,12 +11,12 @@ function SkippedRow({rowNumber, name, cause, fieldName, text, firstRowNumber}) {
   });
   return (
     <ListRow
-      title={name ? `${rowLabel} · ${name}` : rowLabel}
+      title={name ? `${rowLabel} · ${shortenText(name)}` : rowLabel}
       subtitle={
         fieldName
           ? t('files.import.skipped.cell', {
               field: t(`files.fields.${fieldName}`),
-              text: text.slice(0, MAX_CELL_TEXT_LENGTH),
+              text: shortenText(text),
               cause: causeText,
             })
           : causeText

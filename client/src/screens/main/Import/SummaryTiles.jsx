@@ -11,16 +11,15 @@ export function SummaryTiles({summary}) {
     ['updated', summary.updatedCount, 'primary'],
     ['unchanged', summary.unchangedCount, 'secondary'],
     ['skipped', summary.skippedRows.length, 'warning'],
-  ];
+  ].filter(([, count]) => count > 0);
   return (
     <View style={styles.tiles}>
       {tiles.map(([name, count, tone]) => (
         <StatTile
           key={name}
-          testID={`import-count-${name}`}
           label={t(`files.import.counts.${name}`)}
           value={formatQuantity(count)}
-          tone={count > 0 ? tone : 'secondary'}
+          tone={tone}
           style={styles.tile}
         />
       ))}
