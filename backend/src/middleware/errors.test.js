@@ -4,6 +4,8 @@ import {setUpServerFixture} from '../../../dev/testing/serverFixture.js';
 
 const {server, company} = setUpServerFixture();
 
+const DATE = '2026-01-15';
+const INSTANT = '2026-01-15T09:00:00Z';
 const BAD_VALUES = [
   undefined,
   null,
@@ -34,96 +36,96 @@ function listCorruptions(value) {
   return [...BAD_VALUES, ...nestedCorruptions];
 }
 
-function buildValidRequests() {
-  const {admin, rep, clients} = company;
-  const clientId = clients[0].id;
-  const routeId = createId();
-  const order = buildOrderUpload(company, {
-    comment: 'a',
-    deliveryDate: '2026-01-16',
-    temporaryNumber: 'a',
-    createdAt: '2026-01-15T09:00:00Z',
-  });
-  return [
-    ['post', '/auth/login', {email: rep.email, password: rep.password}],
-    [
-      'post',
-      '/auth/activate',
-      {invitationCode: 'a', password: 'a new password'},
-    ],
-    [
-      'put',
-      '/auth/password',
-      {currentPassword: admin.password, newPassword: admin.password},
-    ],
-    ['post', '/orders', order],
-    ['post', `/orders/${createId()}/cancel`, {order: 'a'}],
-    [
-      'put',
-      `/clients/${createId()}`,
-      {name: 'a', taxId: 'a', address: 'a', phone: 'a', note: 'a'},
-    ],
-    ['put', `/clients/${clientId}/location`, {lat: 1, lng: 1}],
-    [
-      'put',
-      `/routes/${routeId}`,
-      {
-        repId: admin.id,
-        date: '2026-01-15',
-        stops: [{id: createId(), clientId}],
-      },
-    ],
-    [
-      'post',
-      '/checkins',
-      {
-        routeId,
-        stopId: createId(),
-        clientId,
-        status: 'skipped',
-        checkInAt: '2026-01-15T09:00:00Z',
-        lat: 1,
-        lng: 1,
-        skipReason: 'a',
-      },
-    ],
-    [
-      'put',
-      `/plans/${createId()}`,
-      {repId: rep.id, month: '2026-01', targetSum: '1', targetVisits: 1},
-    ],
-    [
-      'post',
-      '/users',
-      {name: 'a', email: 'a@example.com', role: 'rep', isAdmin: false},
-    ],
-    [
-      'patch',
-      `/users/${rep.id}`,
-      {name: 'a', role: 'rep', isAdmin: false, active: true},
-    ],
-    [
-      'patch',
-      '/company',
-      {
-        name: 'a',
-        taxId: 'a',
-        invoiceDetails: 'a',
-        invoicePrefix: 'a',
-        nextInvoiceNo: 99,
-        currency: 'USD',
-      },
-    ],
-  ];
-}
+/** A valid body for each route. */
+const BODY_BUILDERS = {
+  'post /auth/login': ({rep}) => ({email: rep.email, password: rep.password}),
+  'post /auth/activate': () => ({
+    invitationCode: 'a',
+    password: 'a new password',
+  }),
+  'put /auth/password': ({admin}) => ({
+    currentPassword: admin.password,
+    newPassword: admin.password,
+  }),
+  'post /orders': () =>
+    buildOrderUpload(company, {
+      comment: 'a',
+      deliveryDate: DATE,
+      temporaryNumber: 'a',
+      createdAt: INSTANT,
+    }),
+  'post /orders/:newId/cancel': () => ({order: undefined}),
+  'put /clients/:newId': () => ({
+    name: 'a',
+    taxId: 'a',
+    address: 'a',
+    phone: 'a',
+    note: 'a',
+  }),
+  'put /clients/:clientId/location': () => ({lat: 1, lng: 1}),
+  'put /routes/:newId': ({rep, clients}) => ({
+    repId: rep.id,
+    date: DATE,
+    stops: [{id: createId(), clientId: clients[0].id}],
+  }),
+  'post /checkins': async ({admin, clients}) => {
+    const {body: route} = await admin.api
+      .put(`/routes/${createId()}`)
+      .send({repId: admin.id, date: DATE, stops: []});
+    return {
+      routeId: route.id,
+      stopId: createId(),
+      clientId: clients[0].id,
+      status: 'skipped',
+      checkInAt: INSTANT,
+      lat: 1,
+      lng: 1,
+      skipReason: 'a',
+    };
+  },
+  'put /plans/:newId': ({rep}) => ({
+    repId: rep.id,
+    month: '2026-01',
+    targetSum: '1',
+    targetVisits: 1,
+  }),
+  'post /users': () => ({
+    name: 'a',
+    email: 'a@example.com',
+    role: 'rep',
+    isAdmin: false,
+  }),
+  'patch /users/:repId': () => ({
+    name: 'a',
+    role: 'rep',
+    isAdmin: false,
+    active: true,
+  }),
+  'patch /company': () => ({
+    name: 'a',
+    taxId: 'a',
+    invoiceDetails: 'a',
+    invoicePrefix: 'a',
+    nextInvoiceNo: 99,
+    currency: 'USD',
+  }),
+};
 
 function postJsonText(text) {
   return company.admin.api.post('/orders').type('json').send(text);
 }
 
-test('no bad value in any field of a request gives a server error', async () => {
-  const failures = [];
-  for (const [method, path, validBody] of buildValidRequests()) {
+test.each(Object.entries(BODY_BUILDERS))(
+  'no bad value in a field of %s gives a server error',
+  async (routeName, buildBody) => {
+    const [method, pathPattern] = routeName.split(' ');
+    const path = pathPattern
+      .replace(':newId', createId())
+      .replace(':clientId', company.clients[0].id)
+      .replace(':repId', company.rep.id);
+    const validBody = await buildBody(company);
+    const failures = [];
+
     for (const body of listCorruptions(validBody)) {
       // A new id keeps an order from being answered as a repeat.
       const json = JSON.stringify(body)?.replace(
@@ -134,13 +136,13 @@ test('no bad value in any field of a request gives a server error', async () => 
         .type('json')
         .send(json);
       if (status >= 500) {
-        failures.push({method, path, body, status});
+        failures.push({body, status});
       }
     }
-  }
 
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);
 
 test('a validation error names each field', async () => {
   const upload = buildOrderUpload(company, {

@@ -176,6 +176,14 @@ describe('a later pull', () => {
     expect(JSON.stringify(page).length).toBeLessThan(1024);
   });
 
+  test('resets for a cursor with a damaged end', async () => {
+    const {cursor} = await pullPage(company.rep);
+
+    const page = await pullPage(company.rep, cursor + '9'.repeat(30));
+
+    expect(page.resetRequired).toBe(true);
+  });
+
   test('resets after a role change', async () => {
     await storeOrder(company, company.otherRep);
     const {cursor} = await pullPage(company.rep);

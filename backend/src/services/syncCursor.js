@@ -1,23 +1,25 @@
-import {z} from 'zod';
+import {SYNCED_TABLES} from '../models/syncModel.js';
 
-const cursorSchema = z.object({
-  epoch: z.string(),
-  role: z.string(),
-  revisions: z.record(z.string(), z.int().nonnegative()),
-});
+const SEPARATOR = '.';
+const REVISION_PATTERN = /^\d{1,15}$/;
 
 /** `revisions` holds the last delivered revision of each table. */
 export function encodeCursor({epoch, role, revisions}) {
-  const json = JSON.stringify({epoch, role, revisions});
-  return Buffer.from(json).toString('base64url');
+  const revisionList = SYNCED_TABLES.map(table => revisions[table]);
+  return [epoch, role, ...revisionList].join(SEPARATOR);
 }
 
 /** Returns null when `text` is not a cursor. */
 export function decodeCursor(text) {
-  try {
-    const json = Buffer.from(text, 'base64url').toString();
-    return cursorSchema.parse(JSON.parse(json));
-  } catch {
+  const [epoch, role, ...revisionList] = text.split(SEPARATOR);
+  const isValid =
+    revisionList.length === SYNCED_TABLES.length &&
+    revisionList.every(revision => REVISION_PATTERN.test(revision));
+  if (!isValid) {
     return null;
   }
+  const revisions = Object.fromEntries(
+    SYNCED_TABLES.map((table, index) => [table, Number(revisionList[index])]),
+  );
+  return {epoch, role, revisions};
 }

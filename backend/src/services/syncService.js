@@ -20,7 +20,7 @@ import {
 } from './serializers.js';
 import {decodeCursor, encodeCursor} from './syncCursor.js';
 
-export const MAX_PAGE_ROW_COUNT = 2500;
+export const MAX_PAGE_ROW_COUNT = 2000;
 export const MAX_PAGE_BYTE_COUNT = 1_000_000;
 const LAST_SYNC_RESOLUTION_MS = 60 * 1000;
 
@@ -90,7 +90,7 @@ export async function getSyncPage({database}, caller, since) {
     const company = await findCompany(snapshot, companyId);
     const epoch = await findEpoch(snapshot);
 
-    const cursor = since ? decodeCursor(since) : null;
+    const cursor = decodeCursor(since);
     const isFullPull = cursor?.epoch !== epoch || cursor.role !== user.role;
     const {lists, revisions, pendingTables} = await readChanges(
       snapshot,
