@@ -87,6 +87,8 @@ export const orderEntry = {
     emptyMessage: 'Pick from the catalog or scan barcodes.',
     saveDraft: 'Save draft',
     send: 'Send',
+    lostConflict:
+      'Someone else changed that order first. This is now a separate draft: sending it makes another order.',
     otherRep:
       'This is a colleague’s order. It stays theirs when you send it again.',
     changedPrices_one: '{{count}} price differs from last time',

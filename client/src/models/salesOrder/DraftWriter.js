@@ -60,9 +60,14 @@ export class DraftWriter {
 
   /** Returns the stored order, which is a draft if the edit lost a conflict. */
   send() {
+    const requestedOrderId = this.order.id;
     return this.mutex.runExclusive(async () => {
       if (this.sentOrder) {
         return this.sentOrder;
+      }
+      // A save ahead in the queue found a conflict that the user has not seen.
+      if (this.order.id !== requestedOrderId) {
+        return this.order;
       }
       const storedOrder = await sendOrder(this.session, this.getEdit());
       this.recordWrite(storedOrder);

@@ -8,15 +8,12 @@ import {RefusalBanner} from '../SalesOrder/RefusalBanner';
 export const EditorBanners = observer(function EditorBanners({editor}) {
   const {t} = useTranslation();
   const {userId} = useStores().companyStore;
-  const {order, hasLostConflict} = editor.writer;
+  const {order} = editor.writer;
   const {changedPriceCount, outdatedPriceCount, outOfStockCount, omittedNames} =
     editor;
 
   return (
     <>
-      {hasLostConflict && (
-        <Banner tone="warning" message={t('orders.notices.editKeptAsDraft')} />
-      )}
       {order.status === 'error' && <RefusalBanner order={order} />}
       {order.repId !== userId && (
         <Banner

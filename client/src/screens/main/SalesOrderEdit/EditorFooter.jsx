@@ -65,6 +65,9 @@ export const EditorFooter = observer(function EditorFooter({
   return (
     <>
       <SaveFailureBanner writer={writer} />
+      {writer.hasLostConflict && (
+        <Banner tone="warning" message={t('orderEntry.edit.lostConflict')} />
+      )}
       {sendProblem && (
         <Banner
           tone="error"
