@@ -2,85 +2,20 @@ import {
   addDaysToKey,
   getTodayKey,
   subtractDecimals,
-  sumDecimals,
   toDateKey,
-  toMoney,
 } from '@routebook/domain';
-import axios from 'axios';
 import {describeConnectorContract} from '../accountingContract/connector.contract.js';
 import {
   createOrderBuilder,
   forwardOrder,
   openConnector,
   readProducts,
-  readTestClient,
 } from '../accountingContract/connectorDriver.js';
+import {dolibarrSystem, findOrders} from './dolibarrSystem.js';
 
-const {DOLIBARR_URL, DOLIBARR_API_KEY, DOLIBARR_RESTRICTED_API_KEY} =
-  process.env;
-if (!DOLIBARR_URL || !DOLIBARR_API_KEY || !DOLIBARR_RESTRICTED_API_KEY) {
-  throw new Error(
-    'Set DOLIBARR_URL, DOLIBARR_API_KEY and DOLIBARR_RESTRICTED_API_KEY to a test installation, as described in docs/accounting.md',
-  );
-}
+const {connection} = dolibarrSystem;
 
-const connection = {
-  connector: 'dolibarr',
-  endpoint: DOLIBARR_URL,
-  credentials: {apiKey: DOLIBARR_API_KEY},
-};
-const api = axios.create({
-  baseURL: `${DOLIBARR_URL}/api/index.php`,
-  headers: {DOLAPIKEY: DOLIBARR_API_KEY},
-  proxy: false,
-});
-
-async function findRecords(path, sqlfilters) {
-  return (await api.get(path, {params: {sqlfilters}})).data;
-}
-
-function findOrders(orderId) {
-  return findRecords('/orders', `(t.ref_ext:=:'${orderId}')`);
-}
-
-const system = {
-  connection,
-  currency: 'USD',
-  refusalPattern: /Stock is not enough/,
-  invalidCredentials: {apiKey: 'wrong'},
-  restrictedConnection: {
-    ...connection,
-    credentials: {apiKey: DOLIBARR_RESTRICTED_API_KEY},
-  },
-  isWrite: ({method}) => method !== 'GET',
-  countClients: async id =>
-    (await findRecords('/thirdparties', `(t.ref_ext:=:'${id}')`)).length,
-  async getDebts() {
-    const {externalId} = await readTestClient(connection);
-    const {data} = await api.get(
-      `/thirdparties/${externalId}/outstandinginvoices`,
-    );
-    const overdueInvoices = await findRecords(
-      '/invoices',
-      `(t.fk_soc:=:${externalId}) and (t.fk_statut:=:1) and (t.date_lim_reglement:<:'${getTodayKey()}')`,
-    );
-    return {
-      debt: toMoney(data.opened),
-      overdueDebt: toMoney(
-        sumDecimals(overdueInvoices.map(({remaintopay}) => remaintopay)),
-      ),
-    };
-  },
-  async listDocuments(orderId) {
-    return (await findOrders(orderId)).map(order => ({
-      isConfirmed: Number(order.statut) > 0,
-      number: order.ref,
-      quantities: order.lines.map(line => Number(line.qty)),
-    }));
-  },
-};
-
-describeConnectorContract(system);
+describeConnectorContract(dolibarrSystem);
 
 describe('Dolibarr', () => {
   let buildOrder;
@@ -113,7 +48,7 @@ describe('Dolibarr', () => {
   });
 
   test("the endpoint may include the API's path", async () => {
-    const endpoint = `${DOLIBARR_URL}/api/index.php/`;
+    const endpoint = `${connection.endpoint}/api/index.php/`;
     expect(
       await openConnector({...connection, endpoint}).checkConnection(),
     ).toEqual({currency: 'USD'});

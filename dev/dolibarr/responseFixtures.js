@@ -8,7 +8,6 @@ export const RIGHTS = {
   facture: {lire: 1},
   commande: {lire: 1, creer: 1, supprimer: 1},
   categorie: {lire: 1},
-  expedition: {lire: 1},
 };
 export const WATER = {
   id: '1',

@@ -3,10 +3,9 @@ import {once} from 'node:events';
 import {runCommand} from '../../backend/src/commands/runCommand.js';
 import {withTryton} from './startTryton.js';
 
-const JEST_ARGUMENTS = [
-  '--config',
-  'dev/accountingContract/jest.config.cjs',
-  'dev/tryton',
+const TEST_COMMANDS = [
+  'jest --config dev/accountingContract/jest.config.cjs dev/tryton',
+  'playwright test --config e2e/accounting/playwright.config.js --project tryton',
 ];
 
 // Handling the signals lets `withTryton` clean up after an interruption.
@@ -15,14 +14,19 @@ process.on('SIGINT', () => abortController.abort());
 process.on('SIGTERM', () => abortController.abort());
 const {signal} = abortController;
 
-async function runJest(endpoint) {
-  const jest = spawn('jest', [...JEST_ARGUMENTS, ...process.argv.slice(2)], {
-    env: {...process.env, TRYTON_URL: endpoint},
-    stdio: 'inherit',
-    signal,
-  });
-  const [exitCode] = await once(jest, 'exit');
-  process.exitCode = exitCode ?? 1;
+async function runTests(endpoint) {
+  for (const command of TEST_COMMANDS) {
+    const [program, ...programArguments] = command.split(' ');
+    const child = spawn(program, programArguments, {
+      env: {...process.env, TRYTON_URL: endpoint},
+      stdio: 'inherit',
+      signal,
+    });
+    const [exitCode] = await once(child, 'exit');
+    if (exitCode !== 0) {
+      process.exitCode = 1;
+    }
+  }
 }
 
-runCommand(() => withTryton(runJest, signal));
+runCommand(() => withTryton(runTests, signal));

@@ -1,9 +1,4 @@
-import {
-  addDaysToKey,
-  getTodayKey,
-  subtractDecimals,
-  toMoney,
-} from '@routebook/domain';
+import {addDaysToKey, getTodayKey, toMoney} from '@routebook/domain';
 import {encodeDate} from '../../backend/src/accounting/tryton/trytonValues.js';
 import {describeConnectorContract} from '../accountingContract/connector.contract.js';
 import {
@@ -13,76 +8,18 @@ import {
   readClients,
   readProducts,
 } from '../accountingContract/connectorDriver.js';
-import {
-  REFUSED_QUANTITY,
-  TEST_CLIENT,
-} from '../accountingContract/testCatalog.js';
+import {REFUSED_QUANTITY} from '../accountingContract/testCatalog.js';
 import {createMoves, createProducts} from './seedTryton.js';
-import {
-  connectAdmin,
-  RESTRICTED_CREDENTIALS,
-  SYNC_CREDENTIALS,
-} from './trytonAdmin.js';
+import {findSales, getAdmin, trytonSystem} from './trytonSystem.js';
 
-const WRITE_METHOD_PATTERN = /\.(create|write|draft|quote|confirm|cancel)$/;
-const AMOUNT_DUE_TODAY = '7';
-
-const connection = {
-  connector: 'tryton',
-  endpoint: process.env.TRYTON_URL,
-  credentials: SYNC_CREDENTIALS,
-};
+const {connection} = trytonSystem;
 let admin;
 
-async function findSales(orderId, fields) {
-  const domain = [
-    ['reference', '=', orderId],
-    ['state', '!=', 'cancelled'],
-  ];
-  return admin.search('sale.sale', domain, fields);
-}
-
-const system = {
-  connection,
-  currency: 'USD',
-  refusalPattern: /credit limit/,
-  invalidCredentials: {...SYNC_CREDENTIALS, password: 'wrong'},
-  restrictedConnection: {...connection, credentials: RESTRICTED_CREDENTIALS},
-  isWrite: ({body}) => WRITE_METHOD_PATTERN.test(JSON.parse(body).method),
-  countClients: id =>
-    admin.call('model.party.party.search_count', [['code', '=', id]]),
-  async getDebts() {
-    const [party] = await admin.search(
-      'party.party',
-      [['name', '=', TEST_CLIENT.name]],
-      ['receivable', 'receivable_today'],
-    );
-    return {
-      debt: toMoney(party.receivable.decimal),
-      overdueDebt: toMoney(
-        subtractDecimals(party.receivable_today.decimal, AMOUNT_DUE_TODAY),
-      ),
-    };
-  },
-  async listDocuments(orderId) {
-    const sales = await findSales(orderId, [
-      'state',
-      'number',
-      'lines.quantity',
-    ]);
-    return sales.map(sale => ({
-      isConfirmed: ['confirmed', 'processing'].includes(sale.state),
-      number: sale.number,
-      quantities: sale['lines.'].map(line => line.quantity),
-    }));
-  },
-};
-
 beforeAll(async () => {
-  admin = await connectAdmin(connection.endpoint);
+  admin = await getAdmin();
 });
 
-describeConnectorContract(system);
+describeConnectorContract(trytonSystem);
 
 describe('Tryton', () => {
   /** Creates a product with 100 kg in stock; returns its SKU and id. */

@@ -78,9 +78,12 @@ describe('products', () => {
           {id: '1', lines: [{fk_elementdet: '5', qty_shipped: '4'}]},
         ],
       };
-      expect(await readProducts({rows, settings: {[name]: '1'}})).toMatchObject(
-        [{balance}],
-      );
+      expect(
+        await readProducts({
+          rows,
+          settings: {[name]: '1', MAIN_MODULE_EXPEDITION: '1'},
+        }),
+      ).toMatchObject([{balance}]);
     },
   );
 });

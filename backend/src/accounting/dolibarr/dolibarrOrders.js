@@ -16,9 +16,9 @@ const PRODUCT_FIELDS = [
   'localtax2_tx',
 ];
 
-/** Noon UTC falls on `dateKey` in time zones from UTC-12 to UTC+11. */
+/** 10:00 UTC falls on `dateKey` in time zones from UTC-10 to UTC+13. */
 function encodeDate(dateKey) {
-  return Date.parse(`${dateKey}T12:00:00Z`) / 1000;
+  return Date.parse(`${dateKey}T10:00:00Z`) / 1000;
 }
 
 /** Dolibarr renders a note as HTML. */

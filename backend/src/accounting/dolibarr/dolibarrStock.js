@@ -13,7 +13,10 @@ async function fetchShippedQuantities(api, orders) {
   const creationTimes = orders
     .filter(order => String(order.statut) === ORDER_STATUS_SHIPPING)
     .map(order => order.date_creation);
-  if (creationTimes.length === 0 || !(await api.hasRight('expedition'))) {
+  if (
+    creationTimes.length === 0 ||
+    !(await api.isSettingOn('MAIN_MODULE_EXPEDITION'))
+  ) {
     return sumByKey([]);
   }
   // The API cannot filter by order. A day's margin covers any time zone.
