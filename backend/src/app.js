@@ -1,11 +1,8 @@
-import compression from 'compression';
 import express from 'express';
 import {strictTransportSecurity, xContentTypeOptions} from 'helmet';
 import {rejectUnknownRoute, sendError} from './middleware/errors.js';
 import {logRequest} from './middleware/requestLog.js';
 import {apiRouter} from './routes/index.js';
-
-const COMPRESSION_THRESHOLD_BYTES = 512;
 
 /** `context` is `{config, database, logger}`; services take it first. */
 export function createApp(context) {
@@ -21,7 +18,6 @@ export function createApp(context) {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(compression({threshold: COMPRESSION_THRESHOLD_BYTES}));
   app.use(express.json({limit: '1mb'}));
   app.use(apiRouter);
   app.use(rejectUnknownRoute);

@@ -3,25 +3,27 @@ export const EVENT_CHANNEL = 'routebook_events';
 /** Internal: tells every instance to authenticate a user's sockets again. */
 export const ACCESS_CHANGED = 'accessChanged';
 
-async function notify(transaction, payload) {
-  await transaction.raw('SELECT pg_notify(?, ?)', [
+function buildNotifyCall(database, payload) {
+  return database.raw('pg_notify(?, ?)', [
     EVENT_CHANNEL,
     JSON.stringify(payload),
   ]);
+}
+
+/** The SQL expression of `publishEvent`, for use in another statement. */
+export function buildEventCall(database, {companyId, type, repId = null}) {
+  return buildNotifyCall(database, {companyId, type, repId});
 }
 
 /**
  * Tells phones that a sync is due, once `transaction` commits. With `repId`,
  * only that user and the supervisors are told; without it, the whole company.
  */
-export function publishEvent(transaction, {companyId, type, repId = null}) {
-  return notify(transaction, {companyId, type, repId});
+export async function publishEvent(transaction, event) {
+  await transaction.select(buildEventCall(transaction, event));
 }
 
-export function publishAccessChange(transaction, user) {
-  return notify(transaction, {
-    companyId: user.companyId,
-    type: ACCESS_CHANGED,
-    userId: user.id,
-  });
+export async function publishAccessChange(transaction, {companyId, id}) {
+  const payload = {companyId, type: ACCESS_CHANGED, userId: id};
+  await transaction.select(buildNotifyCall(transaction, payload));
 }

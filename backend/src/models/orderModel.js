@@ -1,4 +1,22 @@
+import {buildForwardingCall} from '../jobs/jobQueue.js';
+import {buildEventCall} from './eventModel.js';
+
 const UNIQUE_VIOLATION = '23505';
+
+const INSERT_SQL = `
+  WITH counter AS (
+    UPDATE companies SET "nextInvoiceNo" = "nextInvoiceNo" + 1
+    WHERE id = :companyId
+    RETURNING "invoicePrefix", "nextInvoiceNo" - 1 AS "invoiceNo"
+  )
+  INSERT INTO orders ("companyId", id, "repId", "clientId", version,
+    "invoiceNo", number, "temporaryNumber", date, "deliveryDate", comment,
+    lines, total, status, "createdAt")
+  SELECT :companyId, :id, :repId, :clientId, :version,
+    "invoiceNo", "invoicePrefix" || "invoiceNo", :temporaryNumber, :date,
+    :deliveryDate, :comment, :lines, :total, :status, :createdAt
+  FROM counter
+  RETURNING *, (:jobCall).id AS "jobId", :eventCall`;
 
 /**
  * Reads in one round trip what an upload depends on. Returns
@@ -26,32 +44,30 @@ export async function findUploadReferences(database, companyId, upload) {
 }
 
 /**
- * Inserts `order` with the company's next invoice number. Updating the counter
- * takes the company's lock, before the row gets its revision. A duplicate id
- * fails the whole statement, so it leaves no gap.
+ * Inserts `order` with the company's next invoice number, adds the forwarding
+ * job and publishes the event. Returns null when the order's id is stored.
+ *
+ * It is one statement, so the company's lock spans no round trip. Updating the
+ * counter takes that lock, before the row gets its revision. A duplicate id
+ * fails the whole statement, which leaves no gap in the numbers.
  */
-export async function insertNumberedOrder(transaction, order) {
-  const {rows} = await transaction.raw(
-    `WITH counter AS (
-       UPDATE companies SET "nextInvoiceNo" = "nextInvoiceNo" + 1
-       WHERE id = :companyId
-       RETURNING "invoicePrefix", "nextInvoiceNo" - 1 AS "invoiceNo"
-     )
-     INSERT INTO orders ("companyId", id, "repId", "clientId", version,
-       "invoiceNo", number, "temporaryNumber", date, "deliveryDate", comment,
-       lines, total, status, "createdAt")
-     SELECT :companyId, :id, :repId, :clientId, :version,
-       "invoiceNo", "invoicePrefix" || "invoiceNo", :temporaryNumber, :date,
-       :deliveryDate, :comment, :lines, :total, :status, :createdAt
-     FROM counter
-     RETURNING *`,
-    order,
-  );
-  return rows[0];
-}
-
-export function isDuplicateOrderError(error) {
-  return error.code === UNIQUE_VIOLATION && error.constraint === 'orders_pkey';
+export async function insertNumberedOrder(database, order) {
+  const {companyId, repId} = order;
+  const jobCall = buildForwardingCall(database, companyId);
+  const eventCall = buildEventCall(database, {companyId, type: 'order', repId});
+  try {
+    const {rows} = await database.raw(INSERT_SQL, {
+      ...order,
+      jobCall,
+      eventCall,
+    });
+    return rows[0];
+  } catch (error) {
+    if (error.code === UNIQUE_VIOLATION && error.constraint === 'orders_pkey') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /**

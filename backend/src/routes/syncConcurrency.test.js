@@ -77,3 +77,22 @@ test('a reader misses nothing and never sees an order before its client', async 
   );
   expect(orphanOrders).toEqual([]);
 });
+
+test('a change that commits while a page is read belongs to the next page', async () => {
+  const {cursor} = await pullPage(company.rep);
+  let pagePromise;
+
+  await withCompanyLock(server.database, company.id, async transaction => {
+    await transaction.raw('LOCK TABLE products');
+    pagePromise = pullPage(company.rep, cursor);
+    await waitForBlockedQuery(server);
+    await updateSyncedRow(transaction, 'products', company.products[0], {
+      price: '12.00',
+    });
+  });
+  const page = await pagePromise;
+  const nextPage = await pullPage(company.rep, page.cursor);
+
+  expect(page.products).toEqual([]);
+  expect(nextPage.products).toMatchObject([{price: '12.00'}]);
+});

@@ -4,7 +4,6 @@ import {publishEvent} from '../models/eventModel.js';
 import {
   findUploadReferences,
   insertNumberedOrder,
-  isDuplicateOrderError,
 } from '../models/orderModel.js';
 import {getAttemptReset} from '../models/recordModel.js';
 import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
@@ -21,22 +20,15 @@ function createConflictError(order, reason) {
   );
 }
 
-async function announceOrder(transaction, order) {
-  const {companyId, repId} = order;
-  if (order.status !== 'cancelled') {
-    await enqueueForwarding(transaction, companyId);
-  }
-  await publishEvent(transaction, {companyId, type: 'order', repId});
-  return order;
-}
-
 async function updateOrder(transaction, order, changes) {
-  const updatedOrder = await updateSyncedRow(transaction, 'orders', order, {
+  const {companyId, repId} = order;
+  await enqueueForwarding(transaction, companyId);
+  await publishEvent(transaction, {companyId, type: 'order', repId});
+  return updateSyncedRow(transaction, 'orders', order, {
     ...changes,
     ...getAttemptReset(transaction),
     updatedAt: transaction.fn.now(),
   });
-  return announceOrder(transaction, updatedOrder);
 }
 
 /**
@@ -49,27 +41,14 @@ async function createOrder(database, user, upload, status) {
   if (references.isStored) {
     return null;
   }
-  const fields = {
+  return insertNumberedOrder(database, {
     ...buildOrderContent(upload, references, status),
     companyId,
     id: upload.id,
     repId: user.id,
     temporaryNumber: upload.temporaryNumber,
     createdAt: upload.createdAt ?? new Date(),
-  };
-  try {
-    return await database.transaction(async transaction =>
-      announceOrder(
-        transaction,
-        await insertNumberedOrder(transaction, fields),
-      ),
-    );
-  } catch (error) {
-    if (isDuplicateOrderError(error)) {
-      return null;
-    }
-    throw error;
-  }
+  });
 }
 
 /** Runs `work(transaction, order)` under the lock, for its rep or a supervisor. */
