@@ -63,6 +63,9 @@ export async function connectClient(databaseUrl) {
  */
 export async function migrateDatabase(database, databaseUrl) {
   const lockClient = await connectClient(databaseUrl);
+  // Unhandled, a lost connection would crash the process. The migration's own
+  // queries report it.
+  lockClient.on('error', () => {});
   try {
     await lockClient.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
     await database.migrate.latest({migrationSource});
