@@ -35,6 +35,7 @@ export * from './MonthCalendar/MonthCalendar';
 export * from './OrderStatusBadge/OrderStatusBadge';
 export * from './PagedList/PagedList';
 export * from './PressableScale/PressableScale';
+export * from './ProfileHeader/ProfileHeader';
 export * from './ProgressBar/ProgressBar';
 export * from './QuantityStepper/QuantityStepper';
 export * from './QueryScreen/QueryScreen';

@@ -33,7 +33,7 @@ export const clients = {
     correct: 'Correct and resend',
     recentOrders: 'Recent orders',
     noOrdersTitle: 'No orders yet',
-    noOrdersMessage: 'Take the first one, and repeat it next time in a tap.',
+    noOrdersMessage: 'Take the first one, then repeat it in a tap.',
     repeatLast: 'Repeat last',
     newOrder: 'New order',
   },

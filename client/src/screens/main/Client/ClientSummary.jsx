@@ -1,9 +1,7 @@
 import {isOwnedByAccounting, isPositive} from '@routebook/domain';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Avatar, Banner, FigureCard, ThemedText} from '../../../components';
-import {SPACING} from '../../../constants';
+import {Avatar, Banner, FigureCard, ProfileHeader} from '../../../components';
 import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
 import {useStores} from '../../../hooks/useStores';
 import {formatMoney} from '../../../utils';
@@ -19,21 +17,11 @@ export const ClientSummary = observer(function ClientSummary({client, onEdit}) {
 
   return (
     <>
-      <View style={styles.identity}>
-        <Avatar name={name} size={64} />
-        <ThemedText
-          role="heading"
-          variant="title"
-          align="center"
-          style={styles.name}>
-          {name}
-        </ThemedText>
-        {taxId ? (
-          <ThemedText variant="caption" color="secondary" align="center">
-            {t('clients.client.taxId', {taxId})}
-          </ThemedText>
-        ) : null}
-      </View>
+      <ProfileHeader
+        picture={<Avatar name={name} size={64} />}
+        title={name}
+        caption={taxId && t('clients.client.taxId', {taxId})}
+      />
       {client.archived && (
         <ArchivedBanner onRestore={isFreeMode ? restore : undefined} />
       )}
@@ -71,9 +59,4 @@ export const ClientSummary = observer(function ClientSummary({client, onEdit}) {
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  identity: {alignItems: 'center'},
-  name: {marginTop: SPACING.sm},
 });

@@ -1,7 +1,14 @@
 import {compareDecimals, isPositive} from '@routebook/domain';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Banner, Card, FigureCard, ThemedText} from '../../../components';
+import {
+  Banner,
+  FigureCard,
+  IconTile,
+  KeyValueRow,
+  ProfileHeader,
+  RowGroup,
+} from '../../../components';
 import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
 import {useStores} from '../../../hooks/useStores';
 import {formatPrice, formatQuantity} from '../../../utils';
@@ -13,7 +20,6 @@ export const ProductSummary = observer(function ProductSummary({product}) {
   const {isFreeMode, currency} = companyStore;
   const sourceText = useCatalogTimestamp('goods.fromAccounting');
   const {id, name, sku, group, barcode, unit, price, balance} = product;
-  const details = [sku, group, barcode].filter(Boolean).join(' · ');
   const restore = () => catalogStore.setProductArchived(id, false);
 
   return (
@@ -21,12 +27,11 @@ export const ProductSummary = observer(function ProductSummary({product}) {
       {product.archived && (
         <ArchivedBanner onRestore={isFreeMode ? restore : undefined} />
       )}
-      <Card>
-        <ThemedText role="heading" variant="title">
-          {name}
-        </ThemedText>
-        {details ? <ThemedText color="secondary">{details}</ThemedText> : null}
-      </Card>
+      <ProfileHeader
+        picture={<IconTile icon="archive" tone="warning" size={64} />}
+        title={name}
+        caption={group}
+      />
       <FigureCard
         figures={[
           {
@@ -43,6 +48,16 @@ export const ProductSummary = observer(function ProductSummary({product}) {
       />
       {isFreeMode && compareDecimals(balance, '0') < 0 && (
         <Banner tone="warning" message={t('goods.product.negativeBalance')} />
+      )}
+      {Boolean(sku || barcode) && (
+        <RowGroup>
+          {sku ? (
+            <KeyValueRow label={t('goods.fields.sku')} value={sku} />
+          ) : null}
+          {barcode ? (
+            <KeyValueRow label={t('goods.fields.barcode')} value={barcode} />
+          ) : null}
+        </RowGroup>
       )}
     </>
   );
