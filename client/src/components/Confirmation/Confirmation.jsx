@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../ActionButton/ActionButton';
 import {BottomSheet} from '../BottomSheet/BottomSheet';
@@ -19,12 +19,16 @@ export function ConfirmationProvider({children}) {
   const {t} = useTranslation();
   const [request, setRequest] = useState(null);
   const [answer, setAnswer] = useState(null);
+  const resolveRef = useRef(null);
 
   const confirm = useCallback(
     options =>
       new Promise(resolve => {
+        // A request that is replaced before its answer counts as declined.
+        resolveRef.current?.(false);
+        resolveRef.current = resolve;
         setAnswer(null);
-        setRequest({...options, resolve});
+        setRequest(options);
       }),
     [],
   );
@@ -37,7 +41,7 @@ export function ConfirmationProvider({children}) {
           isVisible={answer === null}
           title={request.title}
           onClose={() => setAnswer(false)}
-          onHidden={() => request.resolve(answer)}
+          onHidden={() => resolveRef.current(answer === true)}
           footer={
             <>
               <ActionButton

@@ -70,6 +70,7 @@ const useStyles = createThemedStyles(({colors, tones}) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: 5,
     borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
   },
   selectedPill: {backgroundColor: tones.primary.tint},
   label: {fontSize: 11},

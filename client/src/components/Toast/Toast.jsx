@@ -18,7 +18,6 @@ export function showToast(message, tone = 'success') {
     props: {tone},
     visibilityTime:
       tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS,
-    onPress: () => Toast.hide(),
   });
 }
 
@@ -49,6 +48,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       type="notice"
+      swipeable={false}
       topOffset={insets.top + SPACING.sm}
     />
   );
@@ -56,6 +56,8 @@ export function ToastHost() {
 
 const useStyles = createThemedStyles(({colors, shadows}) => ({
   card: {
+    // It lies over the header, whose buttons must stay usable.
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

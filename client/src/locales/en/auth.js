@@ -31,7 +31,7 @@ export const auth = {
   firstSync: {
     title: 'Getting ready',
     companyTitle: 'Loading {{name}}',
-    message: 'This happens once. After it, you can work without a signal.',
+    message: 'This happens once. Then you can work offline.',
     waiting: 'Waiting',
     progress: '{{received}} of {{total}}',
     offlineTitle: 'Can’t reach the server',
@@ -63,8 +63,8 @@ export const auth = {
     draftCount_other: '{{count}} drafts',
     editedOrderCount_one: '{{count}} refused order',
     editedOrderCount_other: '{{count}} refused orders',
-    otherChangeCount_one: '{{count}} other change',
-    otherChangeCount_other: '{{count}} other changes',
+    otherChangeCount_one: '{{count}} change to a client, route or plan',
+    otherChangeCount_other: '{{count}} changes to clients, routes or plans',
   },
   startup: {
     storageFull: 'The phone is out of space',

@@ -9,7 +9,6 @@ export const settings = {
   },
   sync: {
     action: 'Sync now',
-    completed: 'Synced with the server',
     last: 'Last sync {{time}}',
     unsent_one: '{{count}} change not sent yet',
     unsent_other: '{{count}} changes not sent yet',
@@ -23,7 +22,7 @@ export const settings = {
   },
   company: {
     title: 'Company details',
-    nameMissing: 'Add your name to invoices',
+    nameMissing: 'No name yet',
     fields: {
       name: 'Company name',
       taxId: 'Tax ID',

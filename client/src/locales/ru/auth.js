@@ -69,10 +69,11 @@ export const auth = {
     editedOrderCount_few: '{{count}} отклонённых заказа',
     editedOrderCount_many: '{{count}} отклонённых заказов',
     editedOrderCount_other: '{{count}} отклонённого заказа',
-    otherChangeCount_one: '{{count}} другое изменение',
-    otherChangeCount_few: '{{count}} других изменения',
-    otherChangeCount_many: '{{count}} других изменений',
-    otherChangeCount_other: '{{count}} другого изменения',
+    otherChangeCount_one: '{{count}} изменение клиентов, маршрутов или планов',
+    otherChangeCount_few: '{{count}} изменения клиентов, маршрутов или планов',
+    otherChangeCount_many: '{{count}} изменений клиентов, маршрутов или планов',
+    otherChangeCount_other:
+      '{{count}} изменения клиентов, маршрутов или планов',
   },
   startup: {
     storageFull: 'На телефоне нет места',

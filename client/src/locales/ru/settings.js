@@ -2,14 +2,13 @@ export const settings = {
   version: 'Routebook {{version}}',
   sections: {company: 'Компания', app: 'Приложение и аккаунт'},
   account: {
-    connectedMode: 'Подключено к',
+    connectedMode: 'Сервер',
     freeMode: 'Свободный режим, без аккаунта',
     openSupervision: 'Перейти к команде',
     openSales: 'Перейти к продажам',
   },
   sync: {
     action: 'Синхронизировать',
-    completed: 'Обмен с сервером выполнен',
     last: 'Последний обмен: {{time}}',
     unsent_one: 'Не отправлено {{count}} изменение',
     unsent_few: 'Не отправлено {{count}} изменения',
@@ -25,7 +24,7 @@ export const settings = {
   },
   company: {
     title: 'Реквизиты компании',
-    nameMissing: 'Укажите название для накладных',
+    nameMissing: 'Название не указано',
     fields: {
       name: 'Название компании',
       taxId: 'ИНН',

@@ -5,6 +5,7 @@ import {
   ActionButton,
   Card,
   EmptyListView,
+  FittedText,
   ScreenContainer,
   ScreenHeader,
   ThemedText,
@@ -56,9 +57,9 @@ export function InvitationView({user, invitationCode}) {
         title={t('admin.invitation.heading', {name: user.name})}
         message={t('admin.invitation.message')}>
         <Card isHighlighted style={styles.card}>
-          <ThemedText selectable variant="title" color="primary" align="center">
+          <FittedText selectable color="primary" align="center">
             {invitationCode}
-          </ThemedText>
+          </FittedText>
           <ThemedText variant="caption" color="secondary" align="center">
             {t('auth.server.current', {address})}
           </ThemedText>

@@ -1,12 +1,13 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
-  Card,
   Divider,
   SegmentedControl,
   SwitchRow,
   ThemedText,
 } from '../../../components';
+import {SPACING} from '../../../constants';
 
 const ROLES = ['rep', 'supervisor'];
 
@@ -23,7 +24,7 @@ export function RoleFields({control}) {
   }
 
   return (
-    <Card>
+    <View style={styles.fields}>
       <ThemedText variant="label">{t('admin.user.role')}</ThemedText>
       <SegmentedControl
         label={t('admin.user.role')}
@@ -48,6 +49,8 @@ export function RoleFields({control}) {
           />
         </>
       )}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({fields: {gap: SPACING.sm}});

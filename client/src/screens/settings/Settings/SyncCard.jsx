@@ -6,7 +6,6 @@ import {
   ActionButton,
   Card,
   ListRow,
-  showErrorToast,
   showToast,
   ThemedText,
 } from '../../../components';
@@ -19,7 +18,7 @@ const SYNC_APPEARANCES = {
   failed: {icon: 'cloud-alert', tone: 'error'},
   loading: {icon: 'cloud-download', tone: 'primary'},
   unsent: {icon: 'cloud-upload', tone: 'warning'},
-  synced: {icon: 'cloud-check', tone: 'success'},
+  synced: {icon: 'cloud-check-variant', tone: 'success'},
 };
 
 function getSyncState(syncStore, unsentCount) {
@@ -49,10 +48,8 @@ export const SyncCard = observer(function SyncCard() {
 
   async function syncNow() {
     await syncStore.syncNow();
-    if (syncStore.error) {
-      showErrorToast(syncStore.error);
-    } else {
-      showToast(t('settings.sync.completed'));
+    if (syncStore.isOffline) {
+      showToast(t('errors.NETWORK_ERROR'), 'warning');
     }
   }
 
