@@ -36,12 +36,27 @@ function listVariables(language) {
   );
 }
 
-/** Returns the first group of each match of `pattern` in the app's source. */
-function findInSource(pattern) {
-  return readdirSync(SOURCE_DIRECTORY, {recursive: true})
-    .filter(file => /(?<!\.test)\.jsx?$/.test(file))
-    .map(file => readFileSync(path.join(SOURCE_DIRECTORY, file), 'utf8'))
-    .flatMap(source => [...source.matchAll(pattern)].map(match => match[1]));
+const SOURCES = readdirSync(SOURCE_DIRECTORY, {recursive: true})
+  .filter(file => /(?<!\.test)\.jsx?$/.test(file))
+  .map(file => readFileSync(path.join(SOURCE_DIRECTORY, file), 'utf8'));
+
+function findMatches(source, pattern) {
+  return [...source.matchAll(pattern)].map(match => match[1]);
+}
+
+/** Finds `t('key')`, and full keys in a conditional or an object literal. */
+function findKeys(source) {
+  const [prefix] = findMatches(source, /getFixedT\(null, null, '([\w.]+)'/g);
+  const areaNames = Object.keys(en).join('|');
+  return [
+    ...findMatches(source, /\bt\(\s*'([\w.]+)'/g).map(key =>
+      prefix ? `${prefix}.${key}` : key,
+    ),
+    ...findMatches(
+      source,
+      new RegExp(`[?:]\\s+'((?:${areaNames})\\.[\\w.]+)'`, 'g'),
+    ),
+  ];
 }
 
 function findMissingKeys(keys) {
@@ -71,13 +86,7 @@ test.each(['en', 'ru'])('every plural has all the forms of %s', language => {
 });
 
 test('every literal key in the source has a translation', () => {
-  const areaNames = Object.keys(en).join('|');
-  const keys = [
-    ...findInSource(/\bt\(\s*'([\w.]+)'/g),
-    ...findInSource(new RegExp(`[?:]\\s+'((?:${areaNames})\\.[\\w.]+)'`, 'g')),
-  ];
-
-  expect(findMissingKeys(keys)).toEqual([]);
+  expect(findMissingKeys(SOURCES.flatMap(findKeys))).toEqual([]);
 });
 
 test('every error code of the server has a translation', () => {
@@ -87,7 +96,9 @@ test('every error code of the server has a translation', () => {
 });
 
 test('every error code of the app has a translation', () => {
-  const codes = findInSource(/(?:AppError\(|code:)\s*'([A-Z_]+)'/g);
+  const codes = SOURCES.flatMap(source =>
+    findMatches(source, /(?:AppError\(|code:)\s*'([A-Z_]+)'/g),
+  );
 
   expect(findMissingKeys(codes.map(code => `errors.${code}`))).toEqual([]);
 });

@@ -41,7 +41,11 @@ export function ActionButton({
     <PressableScale
       aria-label={label}
       aria-busy={hasSpinner}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={() => {
+        if (!isBusy) {
+          handlePress();
+        }
+      }}
       style={[
         styles.button,
         styles[variant],
