@@ -5,6 +5,8 @@ import {IconTile} from '../IconTile/IconTile';
 import {PressableScale} from '../PressableScale/PressableScale';
 import {ThemedText} from '../ThemedText/ThemedText';
 
+const MIN_TEXT_WIDTH = 110;
+
 function Caption({children, ...textProps}) {
   return children ? (
     <ThemedText variant="caption" color="secondary" {...textProps}>
@@ -39,23 +41,25 @@ export function ListRow({
   return (
     <Container style={[styles.row, style]} {...pressProps} {...viewProps}>
       {left}
-      <View style={styles.texts}>
-        <ThemedText variant="rowTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </ThemedText>
-        <Caption numberOfLines={3}>{subtitle}</Caption>
-        {children}
-      </View>
-      {value || valueCaption ? (
-        <View style={styles.values}>
-          {value ? (
-            <ThemedText variant="rowTitle" color={valueColor} align="right">
-              {value}
-            </ThemedText>
-          ) : null}
-          <Caption align="right">{valueCaption}</Caption>
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <ThemedText variant="rowTitle" color={titleColor} numberOfLines={2}>
+            {title}
+          </ThemedText>
+          <Caption numberOfLines={3}>{subtitle}</Caption>
+          {children}
         </View>
-      ) : null}
+        {value || valueCaption ? (
+          <View style={styles.values}>
+            {value ? (
+              <ThemedText variant="rowTitle" color={valueColor} align="right">
+                {value}
+              </ThemedText>
+            ) : null}
+            <Caption align="right">{valueCaption}</Caption>
+          </View>
+        ) : null}
+      </View>
       {right}
       {hasChevron && <Icon name="chevron-right" style={styles.chevron} />}
     </Container>
@@ -70,7 +74,15 @@ const styles = StyleSheet.create({
     minHeight: SIZES.control,
     paddingVertical: 10,
   },
-  texts: {flex: 1},
-  values: {alignItems: 'flex-end', maxWidth: '55%'},
+  // A wide value wraps below the texts instead of squeezing them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH},
+  values: {alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto'},
   chevron: {marginHorizontal: -SPACING.xs},
 });
