@@ -4,6 +4,8 @@ import {CatalogStore} from './catalog/CatalogStore';
 import {ClientStore} from './client/ClientStore';
 import {CompanyStore} from './company/CompanyStore';
 import {DataFileStore} from './dataFile/DataFileStore';
+import {ReportStore} from './report/ReportStore';
+import {RouteStore} from './route/RouteStore';
 import {SalesOrderStore} from './salesOrder/SalesOrderStore';
 import {SyncStore} from './sync/SyncStore';
 
@@ -16,6 +18,8 @@ export async function createStores(session) {
     clientStore: new ClientStore(session),
     companyStore: new CompanyStore(session),
     dataFileStore: new DataFileStore(session),
+    reportStore: new ReportStore(session),
+    routeStore: new RouteStore(session),
     salesOrderStore: new SalesOrderStore(session),
     syncStore: session.syncEngine && new SyncStore(session),
   };

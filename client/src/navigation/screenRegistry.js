@@ -3,6 +3,7 @@ import * as screens from '../screens';
 
 /** In display order: Home, Orders, Goods, Clients, Settings. */
 export const SALES_TABS = [
+  {name: SCREENS.today, component: screens.TodayScreen},
   {name: SCREENS.salesOrders, component: screens.SalesOrderListScreen},
   {name: SCREENS.goods, component: screens.GoodsScreen},
   {name: SCREENS.clients, component: screens.ClientsScreen},
@@ -16,6 +17,7 @@ export const SUPERVISOR_TABS = [
 
 /** Screens that open over the tabs of either area. */
 export const STACK_SCREENS = [
+  {name: SCREENS.route, component: screens.RouteScreen},
   {name: SCREENS.salesOrder, component: screens.SalesOrderScreen},
   {name: SCREENS.salesOrderEdit, component: screens.SalesOrderEditScreen},
   {name: SCREENS.salesOrderList, component: screens.SalesOrderListScreen},

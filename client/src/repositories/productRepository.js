@@ -52,6 +52,19 @@ export const productRepository = {
     return table.count(connection, where, parameters);
   },
 
+  /** Returns `{products, totalCount}`: the first `limit` that ran out, and how many did. */
+  async findOutOfStock(connection, limit) {
+    const where = `WHERE archived = 0 AND NOT ${IS_IN_STOCK}`;
+    return {
+      products: await table.select(
+        connection,
+        `${where} ORDER BY searchText LIMIT ?`,
+        [limit],
+      ),
+      totalCount: await table.count(connection, where),
+    };
+  },
+
   async listGroups(connection) {
     const rows = await connection.execute(
       `SELECT DISTINCT "group" FROM products

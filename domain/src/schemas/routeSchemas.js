@@ -13,6 +13,7 @@ import {
   moneySchema,
   monthSchema,
   optionalTextSchema,
+  requiredTextSchema,
 } from './fields.js';
 
 const stopSchema = z.object({id: idSchema, clientId: idSchema});
@@ -54,3 +55,10 @@ export const planSchema = z.object({
   targetSum: moneySchema,
   targetVisits: createIntegerSchema(0),
 });
+
+export const planTargetsSchema = planSchema.pick({
+  targetSum: true,
+  targetVisits: true,
+});
+
+export const skipSchema = z.object({skipReason: requiredTextSchema});

@@ -9,6 +9,8 @@ export {goods} from './goods';
 export {invoice} from './invoice';
 export {orderEntry} from './orderEntry';
 export {orders} from './orders';
+export {route} from './route';
 export {scanner} from './scanner';
 export {settings} from './settings';
+export {today} from './today';
 export {validation} from './validation';

@@ -122,6 +122,7 @@ export const MIGRATIONS = [
       skipReason TEXT
     )`,
     'CREATE INDEX routeStopsByDate ON routeStops (date, repId, status)',
+    "CREATE INDEX visitsByRep ON routeStops (repId, checkInAt) WHERE status = 'visited'",
 
     `CREATE TABLE plans (
       id TEXT PRIMARY KEY,

@@ -3,14 +3,20 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, OrderStatusBadge, ThemedText} from '../../../components';
 import {SPACING} from '../../../constants';
-import {formatMoney, formatTime} from '../../../utils';
+import {formatMoney, formatRelativeDay, formatTime} from '../../../utils';
 import {getRefusalText} from '../SalesOrder/refusalText';
 
-export function SalesOrderCard({order, currency, hasRepName, onPress}) {
+export function SalesOrderCard({
+  order,
+  currency,
+  hasDate,
+  hasRepName,
+  onPress,
+}) {
   const {t} = useTranslation();
   const facts = [
     getDisplayNumber(order),
-    formatTime(order.createdAt),
+    hasDate ? formatRelativeDay(order.date) : formatTime(order.createdAt),
     hasRepName && order.repName,
   ];
   return (

@@ -1,0 +1,130 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {BarChart, LineChart} from 'react-native-chart-kit/v2';
+import {FONTS, SPACING, useTheme} from '../../constants';
+import {formatDate} from '../../utils';
+import {ThemedText} from '../ThemedText/ThemedText';
+
+const CHART_HEIGHT = 132;
+const PACE_DASH_PATTERN = [4, 4];
+const formatNoLabel = () => '';
+
+/**
+ * Sizes and themes a chart of `days`, and names its first and last date.
+ * `children` is a function of the props that every chart takes.
+ */
+function ChartFrame({days, label, caption, children}) {
+  const {colors} = useTheme();
+  const [width, setWidth] = useState(0);
+  const theme = {
+    background: colors.surface,
+    plotBackground: colors.surface,
+    grid: colors.divider,
+    axis: colors.divider,
+    text: colors.text,
+    mutedText: colors.secondary,
+    series: [colors.primary],
+    typography: {fontFamily: FONTS.regular},
+  };
+  return (
+    <View>
+      <View
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={styles.plot}>
+        {width > 0 &&
+          children({
+            width,
+            height: CHART_HEIGHT,
+            theme,
+            xKey: 'date',
+            legend: false,
+            showHorizontalGridLines: true,
+            accessibilityLabel: label,
+          })}
+      </View>
+      <View style={styles.axis}>
+        <ThemedText variant="caption" color="secondary">
+          {formatDate(days[0].date, 'short')}
+        </ThemedText>
+        <ThemedText
+          variant="caption"
+          color="secondary"
+          align="center"
+          style={styles.caption}>
+          {caption}
+        </ThemedText>
+        <ThemedText variant="caption" color="secondary">
+          {formatDate(days[days.length - 1].date, 'short')}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+/** A bar for each of `days`: `{date, sum}`. */
+export function DailySalesChart({days, label, caption}) {
+  const data = days.map(({date, sum}) => ({date, sum: Number(sum)}));
+  return (
+    <ChartFrame days={days} label={label} caption={caption}>
+      {chartProps => (
+        <BarChart
+          {...chartProps}
+          data={data}
+          yKey="sum"
+          barRadius={3}
+          yTickCount={3}
+          showXAxisLabels={false}
+          showYAxisLabels={false}
+        />
+      )}
+    </ChartFrame>
+  );
+}
+
+/** Draws the `series` of `getPaceSeries`. */
+export function PaceChart({series, hasTarget, label}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const data = series.map(({date, total, paceTotal}) => ({
+    date,
+    total: total === null ? null : Number(total),
+    paceTotal: Number(paceTotal),
+  }));
+  const totalLine = {
+    yKey: 'total',
+    color: colors.primary,
+    strokeWidth: 2.5,
+    area: true,
+  };
+  const paceLine = {
+    yKey: 'paceTotal',
+    color: colors.secondary,
+    strokeWidth: 1,
+    strokeDasharray: PACE_DASH_PATTERN,
+  };
+  return (
+    <ChartFrame
+      days={series}
+      label={label}
+      caption={hasTarget && t('plans.paceLegend')}>
+      {chartProps => (
+        <LineChart
+          {...chartProps}
+          data={data}
+          series={hasTarget ? [paceLine, totalLine] : [totalLine]}
+          showDots={false}
+          labelStrategy="hide"
+          yAxisLabelWidth={0}
+          formatYLabel={formatNoLabel}
+        />
+      )}
+    </ChartFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: {height: CHART_HEIGHT},
+  axis: {flexDirection: 'row', gap: SPACING.sm},
+  caption: {flex: 1},
+});

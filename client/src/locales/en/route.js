@@ -1,0 +1,45 @@
+export const route = {
+  title: 'Route',
+  chooseDay: 'Choose a day',
+  dayWithRoute: '{{day}}, has a route',
+  doneOf: '{{doneCount}} of {{stopCount}} done',
+  results: '{{visitedCount}} visited · {{skippedCount}} skipped',
+  future_one: '{{count}} stop is planned. You can check in on the day.',
+  future_other: '{{count}} stops are planned. You can check in on the day.',
+  statuses: {planned: 'Planned', visited: 'Visited', skipped: 'Skipped'},
+  checkIn: 'Check in',
+  checkedInAt: 'Checked in {{time}}',
+  ordered: 'Ordered {{amount}}',
+  overdue: 'Overdue {{amount}}',
+  nextStop: 'Next stop',
+  finish: 'Finish',
+  stopActions: 'Actions for {{name}}',
+  empty: {
+    today: 'No route today',
+    otherDay: 'No route on this day',
+    message:
+      'Your supervisor sets routes. You can take an order from any client without one.',
+  },
+  location: {
+    title: 'Add your location to this visit?',
+    message:
+      'Your visit is saved. Routebook reads your location once, at check-in, so your supervisor can see that you were there. It never tracks you in between.',
+    continue: 'Continue',
+    notNow: 'Not now',
+    missing: 'Visit saved without location',
+  },
+  skip: {
+    open: 'Skip',
+    title: 'Why skip this stop?',
+    commonReasons: 'Common reasons',
+    reason: 'Reason',
+    hint: 'Your supervisor sees it. You can still check in later.',
+    submit: 'Skip stop',
+    reasons: {
+      closed: 'Closed today',
+      buyerAway: 'Buyer is away',
+      noNeed: 'Nothing needed',
+      noTime: 'Out of time',
+    },
+  },
+};

@@ -1,0 +1,71 @@
+export const today = {
+  greetings: {
+    morning: 'Доброе утро',
+    afternoon: 'Добрый день',
+    evening: 'Добрый вечер',
+  },
+  sync: {
+    synced: 'Обновлено',
+    syncing: 'Обновление',
+    offline: 'Нет сети',
+    failed: 'Сбой обмена',
+  },
+  monthPlan: '{{month}}: план',
+  monthSales: '{{month}}: продажи',
+  ofTarget: 'из {{amount}}',
+  visitsOfTarget: 'Визиты: {{visitCount}} из {{targetVisits}}',
+  lastWeek: 'За 7 дней',
+  unsent: {
+    label: 'Ждут отправки',
+    message_one:
+      '{{count}} заказ сохранён на телефоне. Отправка идёт, когда есть сеть и приложение открыто.',
+    message_few:
+      '{{count}} заказа сохранены на телефоне. Отправка идёт, когда есть сеть и приложение открыто.',
+    message_many:
+      '{{count}} заказов сохранено на телефоне. Отправка идёт, когда есть сеть и приложение открыто.',
+    message_other:
+      '{{count}} заказа сохранено на телефоне. Отправка идёт, когда есть сеть и приложение открыто.',
+  },
+  refused: {
+    title_one: '{{count}} заказ отклонён',
+    title_few: '{{count}} заказа отклонены',
+    title_many: '{{count}} заказов отклонено',
+    title_other: '{{count}} заказа отклонено',
+    message: 'Узнайте причину, исправьте и отправьте снова.',
+  },
+  history: {
+    title: 'Загружаем заказы, маршруты и планы',
+    message: 'Показатели появятся после загрузки. Заказы уже можно принимать.',
+    paused: 'Продолжим, когда появится сеть. Заказы уже можно принимать.',
+    progress: 'Загружено',
+  },
+  supervisorArea: {
+    title: 'Раздел руководителя',
+    subtitle: 'Команда, маршруты, планы и визиты',
+  },
+  route: 'Маршрут · {{doneCount}} из {{stopCount}}',
+  routeDone: 'Маршрут на сегодня пройден',
+  ordersToday: 'Заказов за день',
+  dailySales: 'Продажи по дням',
+  bestDay: 'Лучший день: {{amount}}',
+  outOfStock: 'Закончились · {{totalCount}}',
+  recentOrders: 'Последние заказы',
+  firstSteps: {
+    header: {
+      title: 'Оформите первую продажу',
+      subtitle: 'Это займёт около минуты',
+    },
+    product: {
+      title: 'Добавьте товар',
+      subtitle: 'Цена и сколько есть в наличии',
+    },
+    client: {title: 'Добавьте клиента', subtitle: 'Достаточно названия'},
+    order: {
+      title: 'Примите заказ',
+      subtitle: 'Остаток уменьшится, счёт будет готов',
+    },
+    existingData: 'Данные уже есть?',
+    import: {title: 'Загрузить товары', subtitle: 'Из файла CSV или Excel'},
+    restore: {title: 'Восстановить из копии', subtitle: 'С прежнего телефона'},
+  },
+};

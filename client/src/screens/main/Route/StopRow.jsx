@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {isPositive} from '@routebook/domain';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {IconTile, ListRow, StatusBadge, ThemedText} from '../../../components';
+import {SCREENS, SPACING} from '../../../constants';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
+import {useStores} from '../../../hooks/useStores';
+import {formatMoney, formatTime, formatWholeMoney} from '../../../utils';
+
+const STOP_APPEARANCES = {
+  planned: {tone: 'secondary', badgeTone: 'primary'},
+  visited: {tone: 'success', badgeTone: 'success', icon: 'check'},
+  skipped: {tone: 'secondary', badgeTone: 'secondary', icon: 'debug-step-over'},
+};
+
+/** The stop's number, or the icon of its result. */
+export function StopMarker({stop, isCurrent = false}) {
+  const {tone, icon} = STOP_APPEARANCES[stop.status];
+  return (
+    <IconTile
+      isRound
+      size={32}
+      icon={icon}
+      text={stop.position + 1}
+      tone={isCurrent && !icon ? 'primary' : tone}
+      isFilled={isCurrent}
+    />
+  );
+}
+
+export function useClientName() {
+  const {t} = useTranslation();
+  return stop => stop.client.name ?? t('orders.unknownClient');
+}
+
+function StopResult({stop, currency}) {
+  const {t} = useTranslation();
+  const facts = [
+    stop.status === 'visited' &&
+      t('route.checkedInAt', {time: formatTime(stop.checkInAt)}),
+    stop.skipReason,
+    stop.orderCount > 0 &&
+      t('route.ordered', {amount: formatMoney(stop.sum, currency)}),
+  ].filter(Boolean);
+  return facts.length > 0 ? (
+    <ThemedText variant="caption" numberOfLines={3}>
+      {facts.join(' · ')}
+    </ThemedText>
+  ) : null;
+}
+
+/** A stop that opens its client. The current one shows an overdue debt. */
+export function StopRow({stop, isCurrent = false, hasStatus = false, style}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {currency} = useStores().companyStore;
+  const getClientName = useClientName();
+  const isNarrow = useIsNarrow();
+  const {client, status} = stop;
+
+  function getBadge() {
+    if (isCurrent && isPositive(client.overdueDebt)) {
+      const amount = formatWholeMoney(client.overdueDebt, currency);
+      return {tone: 'error', label: t('route.overdue', {amount})};
+    }
+    return (
+      hasStatus && {
+        tone: STOP_APPEARANCES[status].badgeTone,
+        label: t(`route.statuses.${status}`),
+      }
+    );
+  }
+
+  const badge = getBadge();
+  return (
+    <ListRow
+      testID="routeStop"
+      left={<StopMarker stop={stop} isCurrent={isCurrent} />}
+      title={getClientName(stop)}
+      subtitle={client.address}
+      right={
+        badge &&
+        !isNarrow && <StatusBadge {...badge} style={styles.sideBadge} />
+      }
+      hasChevron={!badge}
+      onPress={() =>
+        navigation.navigate(SCREENS.client, {clientId: stop.clientId})
+      }
+      style={style}>
+      <StopResult stop={stop} currency={currency} />
+      {badge && isNarrow && (
+        <StatusBadge {...badge} style={styles.stackedBadge} />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBadge: {maxWidth: '45%'},
+  stackedBadge: {alignSelf: 'flex-start', marginTop: SPACING.xs},
+});

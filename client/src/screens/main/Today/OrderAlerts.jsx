@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components';
+import {SCREENS} from '../../../constants';
+import {useOrderActions} from '../../../hooks/useOrderActions';
+
+/** Without `repId`, the banner opens the refused orders of the whole team. */
+export function RefusedOrdersBanner({count, repId}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return count > 0 ? (
+    <Banner
+      tone="error"
+      title={t('today.refused.title', {count})}
+      message={t('today.refused.message')}
+      onPress={() =>
+        navigation.navigate(SCREENS.salesOrderList, {status: 'error', repId})
+      }
+    />
+  ) : null;
+}
+
+/** Each notice opens its order, where the user dismisses it. */
+export function NoticeBanners({notices}) {
+  const {t} = useTranslation();
+  const {openOrder} = useOrderActions();
+  return notices.map(notice => (
+    <Banner
+      key={notice.id}
+      tone="warning"
+      title={notice.orderNumber}
+      message={t(`orders.notices.${notice.type}`)}
+      onPress={() => openOrder(notice)}
+    />
+  ));
+}
