@@ -1,5 +1,6 @@
 import {
   balanceSchema,
+  MONEY_SCALE,
   priceSchema,
   signedMoneySchema,
   toMoney,
@@ -10,7 +11,8 @@ import {
 /**
  * The fields that a column can fill. `headers` are the known column titles,
  * best first; a trailing `*` also matches longer titles. A numeric field has
- * the `schema` of its form field and the function that rounds to its scale.
+ * the `schema` of its form field, the function that rounds to its scale, and
+ * the `minDecimals` that it is stored with.
  */
 export const IMPORT_FIELDS = {
   products: {
@@ -26,12 +28,14 @@ export const IMPORT_FIELDS = {
     price: {
       schema: priceSchema,
       round: toPrice,
+      minDecimals: MONEY_SCALE,
       headers:
         'selling price, sales price, sale price, цена продажи, продажная цена, отпускная цена, price, цена, unit price, list price, retail price, розничная цена, цена розничная, wholesale price, оптовая цена, цена оптовая, unit price*, price*, цена*, rate, стоимость',
     },
     balance: {
       schema: balanceSchema,
       round: toQuantity,
+      minDecimals: 0,
       headers:
         'balance, остаток, остатки, stock, in stock, units in stock, quantity in stock, qty in stock, stock quantity, stock qty, stock level, on hand, quantity on hand, qty on hand, stock on hand, конечный остаток, остаток*, на складе, в наличии, quantity, qty, количество, кол-во, available, inventory, наличие',
     },
@@ -72,6 +76,7 @@ export const IMPORT_FIELDS = {
     debt: {
       schema: signedMoneySchema,
       round: toMoney,
+      minDecimals: MONEY_SCALE,
       headers:
         'debt, долг, задолженность, сумма долга, balance due, amount due, outstanding, долг*, задолженность*',
     },

@@ -10,23 +10,22 @@ import {applyClientChanges, createLocalClient} from '../clients/clientRecords';
 import {createEmptyProduct} from '../stock/productActions';
 import {createStockMove, saveProductsWithMoves} from '../stock/stockMoves';
 
+function createProduct(unit) {
+  return Object.assign(createEmptyProduct(createId()), {unit, price: '0.00'});
+}
+
 function saveProducts(transaction, entries, {defaultUnit, updatedAt}) {
   const products = [];
   const moves = [];
   for (const {values, stored} of entries) {
-    const product = {
-      ...createEmptyProduct(stored?.id ?? createId()),
-      unit: defaultUnit,
-      price: '0.00',
-      ...stored,
-      ...values,
-      balance: stored?.balance ?? '0',
-      updatedAt,
-    };
+    const product = stored ? {...stored} : createProduct(defaultUnit);
+    Object.assign(product, values, {balance: product.balance, updatedAt});
     product.searchText = getProductSearchText(product);
     products.push(product);
     if (values.balance && values.balance !== product.balance) {
-      const qty = subtractDecimals(values.balance, product.balance);
+      const qty = stored
+        ? subtractDecimals(values.balance, stored.balance)
+        : values.balance;
       moves.push(
         createStockMove({productId: product.id, qty, reason: 'count'}),
       );

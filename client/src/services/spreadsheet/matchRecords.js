@@ -72,6 +72,10 @@ function matchByIdentity(rules, records, storedRecords, plan) {
 }
 
 function matchByName(rules, records, storedRecords, plan) {
+  if (storedRecords.length === 0) {
+    plan.additions = records;
+    return;
+  }
   const storedGroups = groupByKey(storedRecords, ({name}) => toKey(name));
   const recordGroups = groupByKey(records, ({values}) => toKey(values.name));
   for (const [nameKey, namesakes] of recordGroups) {

@@ -22,6 +22,10 @@ const NUMBER_PATTERNS = {
   ',': createNumberPattern(',', '.'),
 };
 
+const PLAIN_NUMBER_PATTERN = /^(0|[1-9]\d{0,7})(?:[.,](\d\d?))?$/;
+const OTHER_SEPARATORS = {'.': ',', ',': '.'};
+const THREE_DIGIT_GROUP_PATTERN = /[.,][\d０-９]{3}/;
+
 function removeUnit(text) {
   return text.replace(UNIT_PATTERN, '$1');
 }
@@ -47,6 +51,14 @@ export function parseNumber(text, decimalSeparator) {
   return `${sign}${integer.replace(/\D/g, '') || 0}.${fraction || 0}${exponent}`;
 }
 
+function isAmbiguous(text) {
+  return (
+    THREE_DIGIT_GROUP_PATTERN.test(text) &&
+    parseNumber(text, '.') !== null &&
+    parseNumber(text, ',') !== null
+  );
+}
+
 /**
  * Decides the decimal separator of a column from the `texts` that only one
  * separator can read. Returns `{decimalSeparator, ambiguousText}`: when a text
@@ -54,32 +66,40 @@ export function parseNumber(text, decimalSeparator) {
  * separator is null and the trader has to choose.
  */
 export function detectDecimalSeparator(texts) {
-  const provenSeparators = new Set();
-  let ambiguousText = null;
-  for (const text of texts) {
-    if (/[.,]/.test(text)) {
-      const pointValue = parseNumber(text, '.');
-      const commaValue = parseNumber(text, ',');
-      if (pointValue && commaValue) {
-        ambiguousText ??= pointValue === commaValue ? null : text;
-      } else if (pointValue || commaValue) {
-        provenSeparators.add(pointValue ? '.' : ',');
-      }
-    }
+  const ambiguousText = texts.find(isAmbiguous);
+  if (!ambiguousText) {
+    return {decimalSeparator: '.', ambiguousText: null};
   }
-  if (ambiguousText && provenSeparators.size !== 1) {
-    return {decimalSeparator: null, ambiguousText};
-  }
-  return {
-    decimalSeparator: [...provenSeparators][0] ?? '.',
-    ambiguousText: null,
-  };
+  const provenSeparators = ['.', ','].filter(separator =>
+    texts.some(
+      text =>
+        parseNumber(text, separator) &&
+        !parseNumber(text, OTHER_SEPARATORS[separator]),
+    ),
+  );
+  return provenSeparators.length === 1
+    ? {decimalSeparator: provenSeparators[0], ambiguousText: null}
+    : {decimalSeparator: null, ambiguousText};
 }
 
 /** A cell that only the other separator can read is unambiguous by itself. */
 export function parseColumnNumber(text, decimalSeparator) {
   return (
     parseNumber(text, decimalSeparator) ??
-    parseNumber(text, decimalSeparator === '.' ? ',' : '.')
+    parseNumber(text, OTHER_SEPARATORS[decimalSeparator])
   );
+}
+
+/**
+ * The fast path for most cells: a small positive number with up to 2 decimals
+ * is valid in every field and needs no decimal arithmetic. Returns it with at
+ * least `minDecimals`, or null for any other `text`.
+ */
+export function formatPlainNumber(text, minDecimals) {
+  const match = PLAIN_NUMBER_PATTERN.exec(text);
+  if (!match) {
+    return null;
+  }
+  const fraction = (match[2] ?? '').replace(/0+$/, '').padEnd(minDecimals, '0');
+  return fraction ? `${match[1]}.${fraction}` : match[1];
 }

@@ -1,5 +1,11 @@
 import {toPrice} from '@routebook/domain';
-import {detectDecimalSeparator, parseNumber} from './numbers';
+import fc from 'fast-check';
+import {IMPORT_FIELDS} from './importFields';
+import {
+  detectDecimalSeparator,
+  formatPlainNumber,
+  parseNumber,
+} from './numbers';
 
 describe('parseNumber', () => {
   test.each([
@@ -57,5 +63,19 @@ describe('detectDecimalSeparator', () => {
         ambiguousText: '1,234',
       });
     },
+  );
+});
+
+test.each([
+  ['products', 'price'],
+  ['products', 'balance'],
+  ['clients', 'debt'],
+])('formatPlainNumber agrees with the schema of %s.%s', (entity, fieldName) => {
+  const {schema, minDecimals} = IMPORT_FIELDS[entity][fieldName];
+  fc.assert(
+    fc.property(fc.stringMatching(/^(0|[1-9]\d{0,7})([.,]\d\d?)?$/), text => {
+      expect(formatPlainNumber(text, minDecimals)).toBe(schema.parse(text));
+    }),
+    {seed: 3},
   );
 });

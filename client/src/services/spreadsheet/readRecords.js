@@ -1,7 +1,7 @@
 import {textSchema} from '@routebook/domain';
 import {getCellText} from './cells';
 import {IMPORT_FIELDS} from './importFields';
-import {parseColumnNumber} from './numbers';
+import {formatPlainNumber, parseColumnNumber} from './numbers';
 import {detectColumnFormat, hasExtraCells} from './table';
 
 const TOTAL_PATTERN = /^((grand |sub)?totals?|итого?|всего):?$/i;
@@ -27,21 +27,19 @@ function readCode(cell) {
     : validate(textSchema, text.replace(FLOAT_CODE_PATTERN, '$1'));
 }
 
-function createNumberReader({schema, round}, decimalSeparator) {
-  // Prices and balances repeat, and decimal arithmetic is the slowest step.
-  const results = new Map();
+function createNumberReader({schema, round, minDecimals}, decimalSeparator) {
   return cell => {
-    const input = cell.number ?? cell;
-    if (!results.has(input)) {
-      const number = cell.number ?? parseColumnNumber(cell, decimalSeparator);
-      results.set(
-        input,
-        number === null
-          ? {cause: 'invalidNumber'}
-          : validate(schema, round(number)),
-      );
+    const plainValue = formatPlainNumber(
+      String(cell.number ?? cell),
+      minDecimals,
+    );
+    if (plainValue) {
+      return {value: plainValue};
     }
-    return results.get(input);
+    const number = cell.number ?? parseColumnNumber(cell, decimalSeparator);
+    return number === null
+      ? {cause: 'invalidNumber'}
+      : validate(schema, round(number));
   };
 }
 

@@ -52,5 +52,5 @@ export function detectColumnFormat(table, columnIndex) {
       texts.add(cell);
     }
   }
-  return detectDecimalSeparator(texts);
+  return detectDecimalSeparator([...texts]);
 }
