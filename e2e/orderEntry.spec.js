@@ -127,6 +127,7 @@ test('a double tap on Send makes one order', async ({company, openPhone}) => {
   const phone = await openNewOrder(openPhone, company);
   await addLines(phone.page, [{name: 'Apple Juice'}]);
 
+  await expect(getButton(phone.page, 'Send')).toBeEnabled();
   await getButton(phone.page, 'Send').evaluate(button => {
     button.click();
     button.click();
@@ -137,6 +138,28 @@ test('a double tap on Send makes one order', async ({company, openPhone}) => {
     {version: 1},
   ]);
   expect(company.accounting.getDocuments()).toHaveLength(1);
+});
+
+test('a double tap on Review order does not send the order', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openNewOrder(openPhone, company, {now: new Date()});
+  const {page} = phone;
+  await openPicker(page);
+  await getButton(page, 'Add Apple Juice').click();
+  const {x, y} = await getButton(page, 'Review order').boundingBox();
+  await page.clock.pauseAt(Date.now() + 60000);
+
+  await page.mouse.click(x + 20, y + 20);
+  await expect(getButton(page, 'Send')).toBeVisible();
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Send')).toBeEnabled();
+  expect(await phone.queryDatabase('SELECT status FROM orders')).toEqual([
+    {status: 'draft'},
+  ]);
 });
 
 test('a failed save is shown, and a retry stores the change', async ({
@@ -269,6 +292,23 @@ test.describe('barcodes', () => {
     await phone.setState({presentedCode: JUICE_BARCODE});
 
     await expect(page.getByText('2 pcs in the order')).toBeVisible();
+  });
+
+  test('a stall of the app does not count a held code again', async ({
+    company,
+    openPhone,
+  }) => {
+    const {page} = await openScanner(openPhone, company, {
+      now: new Date(),
+      presentedCode: JUICE_BARCODE,
+    });
+    await expect(page.getByText('1 pcs in the order')).toBeVisible();
+
+    await page.clock.fastForward(5000);
+    await page.clock.runFor(500);
+    await getButton(page, 'Done').click();
+
+    await expect(getQuantityButton(page, 'Apple Juice')).toHaveText('1');
   });
 
   test('an unknown code is named', async ({company, openPhone}) => {

@@ -1,7 +1,7 @@
 export const orderEntry = {
   stockAsOf: 'Stock as of {{time}}',
   debt: 'Debt {{amount}}',
-  overdue: '{{amount}} overdue',
+  overdue: '{{amount}}\u00a0overdue',
   addItems: 'Add items',
   addDue_one: 'Add {{count}} due item',
   addDue_other: 'Add all {{count}} due items',

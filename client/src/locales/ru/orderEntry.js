@@ -1,7 +1,7 @@
 export const orderEntry = {
   stockAsOf: 'Остатки на {{time}}',
   debt: 'Долг {{amount}}',
-  overdue: 'просрочено {{amount}}',
+  overdue: 'просрочено\u00a0{{amount}}',
   addItems: 'Добавить товары',
   addDue_one: 'Пора заказать: добавить {{count}}',
   addDue_few: 'Пора заказать: добавить все {{count}}',
@@ -55,7 +55,7 @@ export const orderEntry = {
     addProduct: 'Добавить товар',
   },
   usual: {
-    lastTime: 'В прошлый раз {{quantity}} по {{price}}',
+    lastTime: 'Брали {{quantity}} по {{price}}',
     daily: 'Каждый день',
     weekly: 'Каждую неделю',
     everyDays_one: 'Раз в {{count}} день',

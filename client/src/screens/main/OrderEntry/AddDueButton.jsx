@@ -1,29 +1,27 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../../components';
+import {ActionButton, Banner} from '../../../components';
 
 /**
- * Adds every due product at its usual quantity. It stays in place once they
- * are added, so that the rows below do not move under the user's finger.
+ * Adds every due product at its usual quantity. A confirmation then takes its
+ * place, so that the rows below do not move under the user's finger.
  */
 export const AddDueButton = observer(function AddDueButton({
   editor,
   usualProducts,
-  ...buttonProps
 }) {
   const {t} = useTranslation();
   const count = editor.getMissingDueProducts(usualProducts).length;
+  if (count === 0) {
+    return <Banner tone="success" title={t('orderEntry.dueAdded')} />;
+  }
   return (
     <ActionButton
       isCompact
       variant="tinted"
-      icon={count > 0 ? 'playlist-plus' : 'check'}
-      label={
-        count > 0 ? t('orderEntry.addDue', {count}) : t('orderEntry.dueAdded')
-      }
-      isDisabled={count === 0}
+      icon="playlist-plus"
+      label={t('orderEntry.addDue', {count})}
       onPress={() => editor.addDueProducts(usualProducts)}
-      {...buttonProps}
     />
   );
 });

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {
   Icon,
   PressableScale,
@@ -8,12 +8,10 @@ import {
   ThemedText,
 } from '../../../components';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {formatPrice, formatQuantity} from '../../../utils';
 import {addToOrder} from '../OrderEntry/addToOrder';
 import {formatDueReason} from './usualText';
-
-/** Below this width, in units of text size, the name takes a line of its own. */
-const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 function StockText({product, stock}) {
   const {t} = useTranslation();
@@ -87,8 +85,7 @@ export const PickerRow = observer(function PickerRow({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowScreen();
   const line = editor.findLine(product.id);
   const initialQty = product.usual?.usualQty ?? '1';
   const typeQuantity = () => onType({line, product, field: 'qty'});
@@ -142,7 +139,7 @@ export const PickerRow = observer(function PickerRow({
 });
 
 const useStyles = createThemedStyles(({colors}) => ({
-  row: {paddingVertical: 10},
+  row: {gap: SPACING.xs, paddingVertical: 10},
   columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   texts: {flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget},
   addButton: {

@@ -92,7 +92,7 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
       header={
         <ScreenHeader
           title={t('orderEntry.addItems')}
-          subtitle={[editor.client?.name, stockTimestamp]
+          subtitle={[stockTimestamp, editor.client?.name]
             .filter(Boolean)
             .join(' · ')}
         />

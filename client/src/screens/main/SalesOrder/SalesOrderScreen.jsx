@@ -13,6 +13,7 @@ import {
   ScreenContainer,
   ScreenHeader,
 } from '../../../components';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
@@ -21,6 +22,7 @@ import {OrderSummary} from './OrderSummary';
 import {useDetailActions} from './useDetailActions';
 
 function FooterButtons({actions}) {
+  const hasIcons = !useIsNarrowScreen();
   return (
     <ButtonRow>
       {actions.map((action, index) => (
@@ -28,6 +30,7 @@ function FooterButtons({actions}) {
           key={action.icon}
           variant={index === actions.length - 1 ? 'primary' : 'tinted'}
           {...action}
+          icon={hasIcons && action.icon}
         />
       ))}
     </ButtonRow>

@@ -73,7 +73,7 @@ export function StatusSteps({order}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   steps: {flexDirection: 'row', paddingTop: SPACING.xs},
-  step: {alignItems: 'center', gap: SPACING.xs},
+  step: {alignItems: 'center', minWidth: 60, gap: SPACING.xs},
   connector: {
     flex: 1,
     height: 2,

@@ -9,6 +9,7 @@ import {
   ThemedText,
 } from '../../../components';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {formatMoney, formatPrice} from '../../../utils';
 import {getLineNotes} from './lineNotes';
 
@@ -27,13 +28,15 @@ export const EditableLineRow = observer(function EditableLineRow({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // A narrow row has no room for the remove button, so minus removes the line.
+  const hasRemoveButton = !useIsNarrowScreen();
   const {name, unit, product} = line;
   const price = formatPrice(line.price, currency);
 
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        <ThemedText variant="rowTitle" style={styles.fill}>
+        <ThemedText variant="rowTitle" numberOfLines={3} style={styles.fill}>
           {name}
         </ThemedText>
         <ThemedText variant="rowTitle">
@@ -45,7 +48,7 @@ export const EditableLineRow = observer(function EditableLineRow({
           <QuantityStepper
             name={name}
             qty={line.qty}
-            canDecrease={line.canDecrease}
+            canDecrease={line.canDecrease || !hasRemoveButton}
             onDecrease={() => editor.decreaseLine(line)}
             onIncrease={() => line.addQty('1')}
             onType={() => onType({line, product, field: 'qty'})}
@@ -60,14 +63,16 @@ export const EditableLineRow = observer(function EditableLineRow({
             <ThemedText variant="label">{price}</ThemedText>
           </PressableScale>
         </View>
-        <IconButton
-          icon="trash-can-outline"
-          size={20}
-          color="secondary"
-          label={t('orderEntry.edit.remove', {name})}
-          onPress={() => editor.removeLine(line)}
-          style={styles.removeButton}
-        />
+        {hasRemoveButton && (
+          <IconButton
+            icon="trash-can-outline"
+            size={20}
+            color="secondary"
+            label={t('orderEntry.edit.remove', {name})}
+            onPress={() => editor.removeLine(line)}
+            style={styles.removeButton}
+          />
+        )}
       </View>
       {getLineNotes(editor, line, currency).map(({tone, text}) => (
         <View key={text} style={styles.note}>

@@ -13,6 +13,7 @@ import {
 import {SCREENS, SPACING} from '../../../constants';
 import {formatMoney, getValidationText} from '../../../utils';
 import {SaveFailureBanner} from '../OrderEntry/SaveFailureBanner';
+import {useIsSettled} from './useIsSettled';
 
 const OrderTotal = observer(function OrderTotal({editor, currency}) {
   const {t} = useTranslation();
@@ -25,6 +26,23 @@ const OrderTotal = observer(function OrderTotal({editor, currency}) {
     </View>
   );
 });
+
+/**
+ * Send lies where "Review order" and "Edit order" were on the previous screen,
+ * so it ignores the second tap of a double tap on them.
+ */
+function SendButton({onPress}) {
+  const {t} = useTranslation();
+  const isSettled = useIsSettled();
+  return (
+    <ActionButton
+      icon="send"
+      label={t('orderEntry.edit.send')}
+      disabled={!isSettled}
+      onPress={onPress}
+    />
+  );
+}
 
 export const EditorFooter = observer(function EditorFooter({
   editor,
@@ -84,11 +102,7 @@ export const EditorFooter = observer(function EditorFooter({
           )}
           onPress={saveAndClose}
         />
-        <ActionButton
-          icon="send"
-          label={t('orderEntry.edit.send')}
-          onPress={send}
-        />
+        <SendButton onPress={send} />
       </ButtonRow>
     </>
   );

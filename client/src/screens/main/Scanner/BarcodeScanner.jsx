@@ -1,5 +1,3 @@
-import {createScanFilter} from '@routebook/domain';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, StyleSheet, View} from 'react-native';
 import {
@@ -12,16 +10,17 @@ import {
 import {DARK_THEME, RADIUS} from '../../../constants';
 import {useAdapters} from '../../../hooks/useStores';
 import {useCameraPermission} from './useCameraPermission';
+import {useScanFilter} from './useScanFilter';
 
 function Viewfinder({feedback, onScan, onClose}) {
   const {t} = useTranslation();
 
   const {CameraView} = useAdapters().scanner;
   const {permission, openSettings} = useCameraPermission();
-  const [isNewPresentation] = useState(createScanFilter);
+  const isNewPresentation = useScanFilter();
 
   function handleCodeRead(code) {
-    if (isNewPresentation(code, Date.now())) {
+    if (isNewPresentation(code)) {
       onScan(code);
     }
   }
