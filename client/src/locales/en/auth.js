@@ -66,6 +66,12 @@ export const auth = {
     otherChangeCount_one: '{{count}} change to a client, route or plan',
     otherChangeCount_other: '{{count}} changes to clients, routes or plans',
   },
+  startOver: {
+    action: 'Start over',
+    title: 'Start with empty data?',
+    message:
+      'The damaged file stays on the phone, but Routebook stops using it. A company’s data loads again, without what you hadn’t sent. Without an account, restore your backup in Settings.',
+  },
   startup: {
     storageFull: 'The phone is out of space',
     damaged: 'Your data can’t be read',

@@ -8,10 +8,11 @@ import {
   removeAccount,
   saveAccount,
 } from '../../services/session/accountStorage';
+import {createSession} from '../../services/session/createSession';
 import {
-  createSession,
-  getDatabaseName,
-} from '../../services/session/createSession';
+  assignNewDatabaseName,
+  loadDatabaseName,
+} from '../../services/session/databaseName';
 import {countUnsentWork} from '../../services/sync/unsentWork';
 import {createStores} from '../createStores';
 
@@ -41,6 +42,15 @@ export class SessionStore {
   /** Opens the account of the last run. Also the retry after a failure. */
   start() {
     return this.mutex.runExclusive(() => this.openSavedAccount());
+  }
+
+  /** The way past a damaged database, which stays on the phone. */
+  startWithEmptyDatabase() {
+    return this.mutex.runExclusive(async () => {
+      const account = await loadAccount(this.adapters);
+      await assignNewDatabaseName(this.adapters, account);
+      await this.openSavedAccount();
+    });
   }
 
   /** Closes the session and keeps its account for the next start. */
@@ -105,7 +115,9 @@ export class SessionStore {
         this.closeSession(),
       );
       if (unsentWork.isEmpty) {
-        await this.adapters.database.remove(getDatabaseName(session.account));
+        await this.adapters.database.remove(
+          await loadDatabaseName(this.adapters, session.account),
+        );
       }
     });
   }

@@ -106,3 +106,22 @@ test("the trader's data is whole after a visit to a company", async () => {
 
   expect(await phone.listProducts()).toEqual(products);
 });
+
+test('starting over keeps the damaged file and loads the data again', async () => {
+  const {phone} = fixture;
+  const {database} = phone.adapters;
+  const [damagedName] = await phone.controls.listDatabaseNames();
+  const {open} = database;
+  database.open = name =>
+    name === damagedName
+      ? Promise.reject(new Error('file is not a database'))
+      : open(name);
+  await phone.sessionStore.start();
+  expect(phone.sessionStore.error.code).toBe('DATABASE_DAMAGED');
+
+  await phone.sessionStore.startWithEmptyDatabase();
+  await phone.sessionStore.stores.syncStore.syncNow();
+
+  expect(await phone.listProducts()).toHaveLength(3);
+  expect(await phone.controls.listDatabaseNames()).toContain(damagedName);
+});

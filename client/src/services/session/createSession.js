@@ -5,15 +5,9 @@ import {openDatabase} from '../database/openDatabase';
 import {outboxOrderSubmitter} from '../orders/outboxOrderSubmitter';
 import {stockOrderSubmitter} from '../orders/stockOrderSubmitter';
 import {SyncEngine} from '../sync/SyncEngine';
+import {loadDatabaseName} from './databaseName';
 
 const TRADER_USER_ID = deriveId('trader');
-
-/** Free mode has one database, and so has each user of each server. */
-export function getDatabaseName({mode, serverUrl, user}) {
-  return mode === 'free'
-    ? 'routebook-free.db'
-    : `routebook-${deriveId(serverUrl, user.id)}.db`;
-}
 
 async function createFreeParts({adapters, database}) {
   await ensureLocalCompany(database, adapters.locale.getCurrency());
@@ -40,7 +34,7 @@ function createConnectedParts({adapters, database, account}) {
 export async function createSession({adapters, account}) {
   const database = await openDatabase(
     adapters.database,
-    getDatabaseName(account),
+    await loadDatabaseName(adapters, account),
   );
   const createParts =
     account.mode === 'free' ? createFreeParts : createConnectedParts;

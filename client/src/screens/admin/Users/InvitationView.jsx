@@ -5,7 +5,6 @@ import {
   ActionButton,
   Card,
   EmptyListView,
-  FittedText,
   ScreenContainer,
   ScreenHeader,
   ThemedText,
@@ -57,9 +56,13 @@ export function InvitationView({user, invitationCode}) {
         title={t('admin.invitation.heading', {name: user.name})}
         message={t('admin.invitation.message')}>
         <Card isHighlighted style={styles.card}>
-          <FittedText selectable color="primary" align="center">
+          <ThemedText
+            selectable
+            variant="header"
+            color="primary"
+            align="center">
             {invitationCode}
-          </FittedText>
+          </ThemedText>
           <ThemedText variant="caption" color="secondary" align="center">
             {t('auth.server.current', {address})}
           </ThemedText>

@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Banner, EmptyListView, ScreenContainer} from '../../../components';
+import {
+  ActionButton,
+  Banner,
+  EmptyListView,
+  ScreenContainer,
+  useConfirmation,
+} from '../../../components';
 import {useSessionStore} from '../../../hooks/useStores';
 import {getErrorText} from '../../../utils';
 
@@ -21,12 +27,25 @@ const OTHER_PROBLEM = {
   titleKey: 'auth.startup.other',
 };
 
-/** The saved account's data did not open. Neither action deletes it. */
+/** The saved account's data did not open. No action deletes it. */
 export const StartupErrorScreen = observer(function StartupErrorScreen() {
   const {t} = useTranslation();
   const sessionStore = useSessionStore();
+  const confirm = useConfirmation();
   const {error} = sessionStore;
   const {icon, titleKey} = PROBLEMS[error.code] ?? OTHER_PROBLEM;
+
+  async function startOver() {
+    const isConfirmed = await confirm({
+      title: t('auth.startOver.title'),
+      message: t('auth.startOver.message'),
+      confirmLabel: t('auth.startOver.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sessionStore.startWithEmptyDatabase();
+    }
+  }
 
   return (
     <ScreenContainer>
@@ -51,6 +70,13 @@ export const StartupErrorScreen = observer(function StartupErrorScreen() {
         title={t('auth.startup.nothingDeleted')}
         message={t('auth.startup.keepApp')}
       />
+      {error.code === 'DATABASE_DAMAGED' && (
+        <ActionButton
+          variant="dangerTinted"
+          label={t('auth.startOver.action')}
+          onPress={startOver}
+        />
+      )}
     </ScreenContainer>
   );
 });
