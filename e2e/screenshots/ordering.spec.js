@@ -1,3 +1,4 @@
+import {writeFile} from 'node:fs/promises';
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
 import {
   cancelOpenOrder,
@@ -14,6 +15,16 @@ import {captureScreen, expect, test} from './support/fixtures.js';
 const capture = (phone, state) => captureScreen(phone, `ordering/${state}`);
 const clickFirst = (page, name) => getButton(page, name).first().click();
 const selectOption = (page, name) => page.getByRole('radio', {name}).click();
+
+/** Saves the open order's invoice beside the screenshots. */
+async function saveInvoice(phone, name, buttonName = 'Share invoice') {
+  await getButton(phone.page, buttonName).click();
+  const {bytes} = await phone.waitForShare();
+  await writeFile(
+    new URL(`../../out/screenshots/ordering/${name}.pdf`, import.meta.url),
+    bytes,
+  );
+}
 
 /** Gives the last client a fortnightly order that is due, at an older price. */
 async function seedRegularClient({rep, clients, products, seedOrders}) {
@@ -68,6 +79,7 @@ test('taking an order', async ({demoCompany, openPhone}) => {
   await phone.setOnline(false);
   await getButton(page, 'Send').click();
   await capture(phone, 'detail-queued');
+  await saveInvoice(phone, 'invoice');
   await phone.setOnline(true);
   await expect(getOrderStatus(page)).toContainText('Accepted');
   await capture(phone, 'detail-accepted');
@@ -136,6 +148,31 @@ test('empty, loading and failed states', async ({company, openPhone}) => {
   await capture(phone, 'picker-loading');
 });
 
+test('a first order in free mode', async ({openStandalonePhone}) => {
+  const phone = await openStandalonePhone();
+  const {page} = phone;
+  const fillField = (name, text) =>
+    page.getByRole('textbox', {name, exact: true}).fill(text);
+  await getButton(page, 'Use without account').click();
+  await openOrdersTab(page);
+  await clickFirst(page, 'New order');
+  await capture(phone, 'client-picker-empty');
+  await clickFirst(page, 'New client');
+  await fillField('Name', 'Pier Bakery');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add items').click();
+  await capture(phone, 'picker-empty');
+  await getButton(page, 'Add product').click();
+  await fillField('Name', 'Honey');
+  await fillField('Price', '6.50');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add Honey').click();
+  await getButton(page, 'Review order').click();
+  await getButton(page, 'Send').click();
+  await expect(getOrderStatus(page)).toContainText('Accepted');
+  await capture(phone, 'detail-free');
+});
+
 test('long names and large totals', async ({extremeCompany, openPhone}) => {
   const phone = await openPhone({user: extremeCompany.admin});
   const {page} = phone;
@@ -143,6 +180,7 @@ test('long names and large totals', async ({extremeCompany, openPhone}) => {
   await capture(phone, 'list-extreme');
   await openOrder(page, /WHOLESALE.*Accepted/);
   await capture(phone, 'detail-extreme');
+  await saveInvoice(phone, 'invoice-extreme');
   await getButton(page, 'Repeat order').click();
   await capture(phone, 'edit-extreme');
   await getButton(page, 'Add items').click();
@@ -157,6 +195,7 @@ test('a repeat in Russian', async ({company, openPhone}) => {
   await capture(phone, 'list-ru');
   await page.getByRole('button', {name: client.name}).first().click();
   await capture(phone, 'detail-ru');
+  await saveInvoice(phone, 'invoice-ru', 'Накладная');
   await getButton(page, 'Повторить').click();
   await capture(phone, 'edit-repeat-ru');
   await getButton(page, 'Добавить товары').click();
