@@ -18,5 +18,6 @@ export * from './schemas/traderSchemas.js';
 export * from './schemas/validationProblems.js';
 export * from './search.js';
 export * from './stock.js';
+export * from './team.js';
 export * from './usualProducts.js';
 export * from './visits.js';

@@ -36,6 +36,7 @@ export const SCREENS = {
 
   // Routes and plans
   route: 'Route',
+  routeClientPicker: 'RouteClientPicker',
   repDay: 'RepDay',
 
   // Settings and administration

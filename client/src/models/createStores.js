@@ -4,7 +4,9 @@ import {CatalogStore} from './catalog/CatalogStore';
 import {ClientStore} from './client/ClientStore';
 import {CompanyStore} from './company/CompanyStore';
 import {DataFileStore} from './dataFile/DataFileStore';
+import {PlanStore} from './plan/PlanStore';
 import {ReportStore} from './report/ReportStore';
+import {RouteBuilderStore} from './route/RouteBuilderStore';
 import {RouteStore} from './route/RouteStore';
 import {SalesOrderStore} from './salesOrder/SalesOrderStore';
 import {SyncStore} from './sync/SyncStore';
@@ -18,7 +20,9 @@ export async function createStores(session) {
     clientStore: new ClientStore(session),
     companyStore: new CompanyStore(session),
     dataFileStore: new DataFileStore(session),
+    planStore: new PlanStore(session),
     reportStore: new ReportStore(session),
+    routeBuilderStore: new RouteBuilderStore(session),
     routeStore: new RouteStore(session),
     salesOrderStore: new SalesOrderStore(session),
     syncStore: session.syncEngine && new SyncStore(session),

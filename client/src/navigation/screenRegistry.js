@@ -12,12 +12,18 @@ export const SALES_TABS = [
 
 /** In display order: Team, Routes, Plans, Live, Settings. */
 export const SUPERVISOR_TABS = [
+  {name: SCREENS.team, component: screens.TeamScreen},
+  {name: SCREENS.routeBuilder, component: screens.RouteBuilderScreen},
+  {name: SCREENS.plans, component: screens.PlansScreen},
+  {name: SCREENS.live, component: screens.LiveScreen},
   {name: SCREENS.settings, component: screens.SettingsScreen},
 ];
 
 /** Screens that open over the tabs of either area. */
 export const STACK_SCREENS = [
   {name: SCREENS.route, component: screens.RouteScreen},
+  {name: SCREENS.routeClientPicker, component: screens.RouteClientPickerScreen},
+  {name: SCREENS.repDay, component: screens.RepDayScreen},
   {name: SCREENS.salesOrder, component: screens.SalesOrderScreen},
   {name: SCREENS.salesOrderEdit, component: screens.SalesOrderEditScreen},
   {name: SCREENS.salesOrderList, component: screens.SalesOrderListScreen},

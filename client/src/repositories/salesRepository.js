@@ -2,11 +2,15 @@ import {fromCents} from '@routebook/domain';
 import {buildWhere} from './conditions';
 
 /** The unary plus keeps SQLite on `ordersByDate`, which covers these queries. */
-function buildFilter({statuses, startDate, endDate, repId}) {
+function buildFilter({statuses, startDate, endDate, repId, planMonth}) {
   return buildWhere([
     ['date BETWEEN ? AND ?', startDate, endDate],
     [`+status IN (${statuses.map(() => '?')})`, ...statuses],
     repId && ['repId = ?', repId],
+    planMonth && [
+      'repId IN (SELECT repId FROM plans WHERE month = ?)',
+      planMonth,
+    ],
   ]);
 }
 
@@ -29,8 +33,9 @@ async function sumByColumn(connection, column, filter) {
 export const NO_SALES = {sum: '0.00', orderCount: 0, lastOrderAt: null};
 
 /**
- * Totals over orders. `filter` is `{statuses, startDate, endDate, repId?}`; each
- * sum is a Map from the group's key to `{sum, orderCount, lastOrderAt}`.
+ * Totals over orders. `filter` is `{statuses, startDate, endDate}`, and `repId`
+ * for one rep or `planMonth` for those with a plan in that month. Each sum is a
+ * Map from the group's key to `{sum, orderCount, lastOrderAt}`.
  */
 export const salesRepository = {
   sumByRep(connection, filter) {

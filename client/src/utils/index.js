@@ -1,6 +1,7 @@
 export * from './dateFormat';
 export * from './errorText';
 export * from './fileErrorText';
+export * from './locationFormat';
 export * from './numberFormat';
 export * from './roleFormat';
 export * from './serverFormat';

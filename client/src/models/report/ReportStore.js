@@ -1,4 +1,9 @@
 import {getRepHome, getTraderHome} from '../../services/reports/homeReports';
+import {
+  getRepDay,
+  getTeamDay,
+  listLastCheckIns,
+} from '../../services/reports/teamReports';
 
 /** The figures of Home and of the supervisor's screens. */
 export class ReportStore {
@@ -13,5 +18,17 @@ export class ReportStore {
 
   getTraderHome(date) {
     return getTraderHome(this.database, date);
+  }
+
+  getTeamDay(date) {
+    return getTeamDay(this.database, date);
+  }
+
+  getRepDay(repId, date) {
+    return getRepDay(this.database, {repId, date});
+  }
+
+  listLastCheckIns() {
+    return listLastCheckIns(this.database);
   }
 }

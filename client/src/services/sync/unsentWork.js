@@ -1,5 +1,6 @@
 import {orderRepository} from '../../repositories/orderRepository';
 import {outboxRepository} from '../../repositories/outboxRepository';
+import {routeDraftRepository} from '../../repositories/routeDraftRepository';
 import {removeChange, setChangeError} from './localChanges';
 import {clearCursor} from './pullChanges';
 
@@ -7,6 +8,7 @@ import {clearCursor} from './pullChanges';
 export async function countUnsentWork(connection) {
   const entries = await outboxRepository.listAll(connection);
   const unsettledOrders = await orderRepository.listUnsettled(connection);
+  const routeDrafts = await routeDraftRepository.listAll(connection);
   const countOrders = status =>
     unsettledOrders.filter(order => order.isModified && order.status === status)
       .length;
@@ -17,7 +19,7 @@ export async function countUnsentWork(connection) {
     queuedOrderCount,
     draftCount: countOrders('draft'),
     editedOrderCount: countOrders('error'),
-    otherChangeCount: entries.length - queuedOrderCount,
+    otherChangeCount: entries.length - queuedOrderCount + routeDrafts.length,
   };
   return {
     ...counts,

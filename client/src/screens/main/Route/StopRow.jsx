@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {isPositive} from '@routebook/domain';
+import {isPlannedStop, isPositive} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconTile, ListRow, StatusBadge, ThemedText} from '../../../components';
@@ -9,13 +9,17 @@ import {useStores} from '../../../hooks/useStores';
 import {formatMoney, formatTime, formatWholeMoney} from '../../../utils';
 
 const STOP_APPEARANCES = {
-  planned: {tone: 'secondary', badgeTone: 'primary'},
-  visited: {tone: 'success', badgeTone: 'success', icon: 'check'},
-  skipped: {tone: 'secondary', badgeTone: 'secondary', icon: 'debug-step-over'},
+  planned: {tone: 'primary'},
+  visited: {tone: 'success', icon: 'check'},
+  skipped: {tone: 'secondary', icon: 'debug-step-over'},
 };
 
 /** The stop's number, or the icon of its result. */
-export function StopMarker({stop, isCurrent = false}) {
+export function StopMarker({
+  stop,
+  isCurrent = false,
+  plannedTone = isCurrent ? 'primary' : 'secondary',
+}) {
   const {tone, icon} = STOP_APPEARANCES[stop.status];
   return (
     <IconTile
@@ -23,7 +27,7 @@ export function StopMarker({stop, isCurrent = false}) {
       size={32}
       icon={icon}
       text={stop.position + 1}
-      tone={isCurrent && !icon ? 'primary' : tone}
+      tone={isPlannedStop(stop) ? plannedTone : tone}
       isFilled={isCurrent}
     />
   );
@@ -66,7 +70,7 @@ export function StopRow({stop, isCurrent = false, hasStatus = false, style}) {
     }
     return (
       hasStatus && {
-        tone: STOP_APPEARANCES[status].badgeTone,
+        tone: STOP_APPEARANCES[status].tone,
         label: t(`route.statuses.${status}`),
       }
     );

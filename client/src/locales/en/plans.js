@@ -1,0 +1,31 @@
+export const plans = {
+  emptyMessage:
+    'Then set monthly targets for sales and visits, and follow the progress here.',
+  teamSales: 'Team sales',
+  salesAgainstPlan: 'Team sales against plan',
+  paceLegend: 'Dashed: pace to target',
+  sales: 'Sales',
+  visits: 'Visits {{visitCount}}/{{targetVisits}}',
+  withoutPlan: '{{sum}} · no plan',
+  setPlan: 'Set plan',
+  noPlansTitle: 'No plans for this month',
+  noPlansMessage: 'Tap a representative to set their targets.',
+  copyLastMonth_one: 'Copy {{count}} plan from last month',
+  copyLastMonth_other: 'Copy {{count}} plans from last month',
+  copied_one: '{{count}} plan copied',
+  copied_other: '{{count}} plans copied',
+  paces: {
+    reached: 'Reached',
+    ahead: 'Ahead',
+    onPace: 'On pace',
+    behind: 'Behind',
+    missed: 'Missed',
+  },
+  form: {
+    targetSum: 'Sales target',
+    targetSumHint: 'Only accepted orders count.',
+    targetVisits: 'Visits target',
+    targetVisitsHint: 'Each check-in counts. Enter 0 for no target.',
+    submit: 'Save plan',
+  },
+};
