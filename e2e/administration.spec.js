@@ -220,3 +220,33 @@ test('a switch to another database is confirmed and replaces the goods', async (
     )
     .toEqual([{name: 'Green Tea'}]);
 });
+
+test('the checklist on Home leads a new admin to accounting', async ({
+  openPhone,
+  createCompany,
+}) => {
+  const company = await createCompany({isConnected: false});
+  const {page} = await openPhone({user: company.admin});
+  const checklistTitle = page.getByText('Set up your company');
+  await expect(checklistTitle).toBeVisible();
+
+  await pressButton(page, 'Connect accounting');
+  await fillConnection(page, company.accounting.connection);
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
+  await expect(checklistTitle).toBeHidden();
+});
+
+test('a supervisor who is no admin is told whom to ask', async ({
+  openPhone,
+  createCompany,
+}) => {
+  const {admin, supervisor} = await createCompany({isConnected: false});
+
+  const {page} = await openPhone({user: supervisor});
+
+  await expect(
+    page.getByText(`finish the set-up: ${admin.name}`),
+  ).toBeVisible();
+});

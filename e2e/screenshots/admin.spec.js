@@ -40,6 +40,9 @@ test('connecting accounting', async ({openPhone, emptyCompany}) => {
   const phone = await openPhone({user: emptyCompany.admin});
   const {page} = phone;
   const {connection} = emptyCompany.accounting;
+  await expect(page.getByText('Set up your company')).toBeVisible();
+  await captureScreen(phone, 'admin/setup-checklist');
+
   await openSettings(page, /Accounting/);
   await captureScreen(phone, 'admin/accounting-not-connected');
 
