@@ -1,5 +1,6 @@
 /** The forms that only free mode has. */
 import {z} from 'zod';
+import {companySchema} from './accountSchemas.js';
 import {clientSchema} from './clientSchemas.js';
 import {
   balanceSchema,
@@ -11,6 +12,7 @@ import {
   quantitySchema,
   requiredTextSchema,
   signedMoneySchema,
+  textSchema,
 } from './fields.js';
 
 /** A null `balance` leaves the stock as it is. */
@@ -39,3 +41,6 @@ export const traderClientSchema = clientSchema.extend({
   debt: makeOptional(signedMoneySchema).transform(toZeroIfNull),
   overdueDebt: makeOptional(moneySchema).transform(toZeroIfNull),
 });
+
+/** A trader can set the currency or the numbering without naming a company. */
+export const traderCompanySchema = companySchema.extend({name: textSchema});

@@ -1,4 +1,4 @@
-import {companyChangeSchema} from '@routebook/domain';
+import {traderCompanySchema} from '@routebook/domain';
 import {metadataRepository} from '../../repositories/metadataRepository';
 import {orderRepository} from '../../repositories/orderRepository';
 import {AppError, parseInput} from '../AppError';
@@ -26,7 +26,7 @@ export async function ensureLocalCompany(database, currency) {
 export async function updateLocalCompany(transaction, changes) {
   const company = {
     ...(await metadataRepository.get(transaction, 'company')),
-    ...parseInput(companyChangeSchema, changes),
+    ...parseInput(traderCompanySchema.partial(), changes),
   };
   const highestNo = await orderRepository.findHighestInvoiceNo(
     transaction,

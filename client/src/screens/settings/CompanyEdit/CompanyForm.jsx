@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {companySchema} from '@routebook/domain';
+import {companySchema, traderCompanySchema} from '@routebook/domain';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -45,7 +45,7 @@ export function CompanyForm({header, defaultValues}) {
   const navigation = useNavigation();
   const {companyStore} = useStores();
   const form = useSchemaForm({
-    schema: companySchema,
+    schema: companyStore.isFreeMode ? traderCompanySchema : companySchema,
     defaultValues,
     fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
     onSubmit: saveCompany,
