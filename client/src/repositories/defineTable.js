@@ -86,8 +86,7 @@ export function defineTable({
     return rowCount;
   }
 
-  /** Inserts or replaces `records`, many rows to a statement. */
-  async function saveAll(connection, records) {
+  async function insertInChunks(connection, records, conflictResolution) {
     for (const chunk of splitIntoChunks(records, rowsPerInsert)) {
       const parameters = [];
       for (const record of chunk) {
@@ -96,11 +95,24 @@ export function defineTable({
         });
       }
       await connection.execute(
-        `INSERT OR REPLACE INTO ${name} (${columnList})
+        `INSERT OR ${conflictResolution} INTO ${name} (${columnList})
          VALUES ${joinRepeated(rowPlaceholders, chunk.length)}`,
         parameters,
       );
     }
+  }
+
+  /** Inserts or replaces `records`, many rows to a statement. */
+  function saveAll(connection, records) {
+    return insertInChunks(connection, records, 'REPLACE');
+  }
+
+  /**
+   * Inserts new `records`. OR FAIL spares SQLite a journal for each statement,
+   * and leaves undoing a failed one to the rollback of `transaction`.
+   */
+  function insertAll(transaction, records) {
+    return insertInChunks(transaction, records, 'FAIL');
   }
 
   async function update(connection, id, changes) {
@@ -127,6 +139,7 @@ export function defineTable({
     findByIds,
     count,
     saveAll,
+    insertAll,
     update,
     remove,
   };

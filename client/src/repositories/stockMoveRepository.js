@@ -6,7 +6,7 @@ const table = defineTable({
 });
 
 export const stockMoveRepository = {
-  saveAll: table.saveAll,
+  insertAll: table.insertAll,
 
   /** Newest first, each with the `orderNumber` of its order, if any. */
   listByProduct(connection, productId, {limit, offset}) {

@@ -21,7 +21,7 @@ export async function saveProductsWithMoves(transaction, products, moves) {
     productsById.set(productId, {...product, balance});
   }
   await productRepository.saveAll(transaction, [...productsById.values()]);
-  await stockMoveRepository.saveAll(transaction, moves);
+  await stockMoveRepository.insertAll(transaction, moves);
 }
 
 export async function recordStockMoves(transaction, moves) {
