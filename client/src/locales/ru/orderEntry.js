@@ -7,7 +7,7 @@ export const orderEntry = {
   addDue_few: 'Пора заказать: добавить все {{count}}',
   addDue_many: 'Пора заказать: добавить все {{count}}',
   addDue_other: 'Пора заказать: добавить все {{count}}',
-  dueAdded: 'Всё, что пора заказать, добавлено',
+  dueAdded: 'Всё нужное добавлено',
   stock: {
     out: 'Нет в наличии',
     only: 'в наличии только {{quantity}}',

@@ -70,7 +70,8 @@ export class EditableLine {
   }
 
   setProduct(product) {
-    this.product = product;
+    // The Usual tab's history is not part of the catalog's record.
+    this.product = product && {...product, usual: null};
   }
 
   setQty(qty) {

@@ -22,7 +22,7 @@ tr, .summary { page-break-inside: avoid; }
 .end { text-align: right; }
 .muted { color: #5c6270; }
 .multiline { white-space: pre-line; }
-.label {
+.label, th {
   color: #5c6270;
   font-size: 11px;
   font-weight: 600;
@@ -43,11 +43,6 @@ h1 { color: #0065d4; font-size: 28px; line-height: 34px; }
 .party { font-size: 14px; font-weight: 700; margin: 4px 0; }
 .lines th { background: #eef4fd; padding: 7px 6px; }
 .lines td { border-bottom: 1px solid #e1e4ea; padding: 5px 6px; }
-.index { width: 40px; }
-.sku { width: 90px; }
-.quantity { width: 92px; }
-.price { width: 92px; }
-.sum { width: 116px; }
 .totals { margin: 12px 0 0 auto; width: 380px; }
 .totals td { padding: 4px 6px; }
 .total { font-size: 18px; font-weight: 700; line-height: 24px; }

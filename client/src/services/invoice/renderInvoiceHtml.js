@@ -6,27 +6,26 @@ import {
   formatMoney,
   formatPrice,
   formatQuantity,
+  MISSING_VALUE,
 } from '../../utils/numberFormat';
+import {
+  estimateTextHeight,
+  getColumnWidths,
+  paginateRows,
+} from './invoiceLayout';
 import {INVOICE_STYLES} from './invoiceStyles';
-import {estimateTextHeight, paginateRows} from './paginateRows';
 
 const t = i18n.getFixedT(null, null, 'invoice');
 
-/** Heights in CSS pixels of the parts whose text has a known length. */
+/** Upper estimates in CSS pixels, for splitting the invoice into pages. */
 const HEADING_HEIGHT = 170;
 const NOTICE_HEIGHT = 60;
 const SUMMARY_HEIGHT = 190;
-const PARTY_LINE_LENGTH = 36;
-const COMMENT_LINE_LENGTH = 85;
+const PARTY_WIDTH = 280;
+const COMMENT_WIDTH = 600;
 
-const COLUMN_CLASSES = {
-  index: 'index',
-  name: 'name',
-  sku: 'sku',
-  quantity: 'quantity end',
-  price: 'price end',
-  sum: 'sum end',
-};
+const COLUMNS = ['index', 'name', 'sku', 'quantity', 'price', 'sum'];
+const END_ALIGNED_COLUMNS = ['quantity', 'price', 'sum'];
 
 /** Every text reaches the page through this function, which escapes it. */
 function renderText(tag, className, text) {
@@ -84,16 +83,23 @@ function renderHeading({order, seller, buyer, notice}) {
     </tr></table>`;
 }
 
-function renderTable(rows) {
-  const renderRow = (tag, className, getText) =>
-    `<tr>${Object.entries(COLUMN_CLASSES)
-      .map(([column, columnClass]) =>
-        renderText(tag, `${className} ${columnClass}`, getText(column) || '—'),
-      )
-      .join('')}</tr>`;
+function renderRow(tag, getText) {
+  const cells = COLUMNS.map(column => {
+    const className = END_ALIGNED_COLUMNS.includes(column) ? 'end' : '';
+    return renderText(tag, className, getText(column) || MISSING_VALUE);
+  });
+  return `<tr>${cells.join('')}</tr>`;
+}
+
+/** The name column has no width, so it takes the rest of any page. */
+function renderTable(rows, widths) {
+  const columns = COLUMNS.map(column =>
+    column === 'name' ? '<col>' : `<col style="width: ${widths[column]}px">`,
+  );
   return `<table class="lines">
-    <thead>${renderRow('th', 'label', column => t(`columns.${column}`))}</thead>
-    <tbody>${rows.map(row => renderRow('td', '', column => row[column])).join('')}</tbody>
+    <colgroup>${columns.join('')}</colgroup>
+    <thead>${renderRow('th', column => t(`columns.${column}`))}</thead>
+    <tbody>${rows.map(row => renderRow('td', column => row[column])).join('')}</tbody>
   </table>`;
 }
 
@@ -127,7 +133,7 @@ function createRows(lines, currency) {
 }
 
 function estimatePartyHeight({name, details}) {
-  return estimateTextHeight(`${name}\n${details}`, PARTY_LINE_LENGTH);
+  return estimateTextHeight(`${name}\n${details}`, PARTY_WIDTH);
 }
 
 /** Returns the A4 invoice of `order` as an HTML document. */
@@ -136,13 +142,16 @@ export function renderInvoiceHtml({order, client, company}) {
   const buyer = describeParty(client, [client.address, client.phone]);
   const notice = getNotice(order);
   const number = getDisplayNumber(order);
-  const pages = paginateRows(createRows(order.lines, company.currency), {
+  const allRows = createRows(order.lines, company.currency);
+  const widths = getColumnWidths(allRows);
+  const pages = paginateRows(allRows, {
+    widths,
     headingHeight:
       HEADING_HEIGHT +
       (notice ? NOTICE_HEIGHT : 0) +
       Math.max(estimatePartyHeight(seller), estimatePartyHeight(buyer)),
     summaryHeight:
-      SUMMARY_HEIGHT + estimateTextHeight(order.comment, COMMENT_LINE_LENGTH),
+      SUMMARY_HEIGHT + estimateTextHeight(order.comment, COMMENT_WIDTH),
   });
 
   const renderPage = (rows, index) => {
@@ -150,7 +159,7 @@ export function renderInvoiceHtml({order, client, company}) {
     const footer = pages.length > 1 && t('page', position);
     return `<div class="page">
       ${index === 0 ? renderHeading({order, seller, buyer, notice}) : ''}
-      ${renderTable(rows)}
+      ${renderTable(rows, widths)}
       ${index === pages.length - 1 ? renderSummary(order, company.currency) : ''}
       ${renderText('p', 'footer muted', footer)}
     </div>`;

@@ -41,16 +41,12 @@ function Note({color = 'secondary', children}) {
   );
 }
 
-function ProductNotes({product, price, stock, currency}) {
+/** The client's history with the product, and the user's unsent orders of it. */
+function HistoryNotes({product, stock, currency}) {
   const {t} = useTranslation();
-  const {sku, unit, usual} = product;
+  const {unit, usual} = product;
   return (
     <>
-      <Note>
-        {`${formatPrice(price, currency)} · `}
-        <StockText product={product} stock={stock} />
-      </Note>
-      {!usual && sku ? <Note>{sku}</Note> : null}
       {usual && (
         <Note>
           {t('orderEntry.usual.lastTime', {
@@ -89,6 +85,10 @@ export const PickerRow = observer(function PickerRow({
   const line = editor.findLine(product.id);
   const initialQty = product.usual?.usualQty ?? '1';
   const typeQuantity = () => onType({line, product, field: 'qty'});
+  const stock = editor.getStock(product, line?.qty ?? '0');
+  const history = (
+    <HistoryNotes product={product} stock={stock} currency={currency} />
+  );
   const title = (
     <ThemedText variant="rowTitle" numberOfLines={3}>
       {product.name}
@@ -104,12 +104,12 @@ export const PickerRow = observer(function PickerRow({
           onPress={typeQuantity}
           style={styles.texts}>
           {!isStacked && title}
-          <ProductNotes
-            product={product}
-            price={line?.price ?? product.price}
-            stock={editor.getStock(product, line?.qty ?? '0')}
-            currency={currency}
-          />
+          <Note>
+            {`${formatPrice(line?.price ?? product.price, currency)} · `}
+            <StockText product={product} stock={stock} />
+          </Note>
+          {!product.usual && product.sku ? <Note>{product.sku}</Note> : null}
+          {!isStacked && history}
         </PressableScale>
         {line ? (
           <QuantityStepper
@@ -134,12 +134,13 @@ export const PickerRow = observer(function PickerRow({
           </PressableScale>
         )}
       </View>
+      {isStacked && history}
     </View>
   );
 });
 
 const useStyles = createThemedStyles(({colors}) => ({
-  row: {gap: SPACING.xs, paddingVertical: 10},
+  row: {gap: 2, paddingVertical: 10},
   columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   texts: {flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget},
   addButton: {
