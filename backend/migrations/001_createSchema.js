@@ -6,8 +6,12 @@ const SCHEMA_SQL = `
 CREATE SEQUENCE revisions;
 
 -- One row. A new epoch makes every phone start a full pull.
-CREATE TABLE "databaseState" (epoch uuid NOT NULL DEFAULT gen_random_uuid());
-INSERT INTO "databaseState" DEFAULT VALUES;
+CREATE TABLE "databaseState" (
+  epoch uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- This table's OID when the epoch began. It differs in a restored dump.
+  "tableOid" oid NOT NULL
+);
+INSERT INTO "databaseState" ("tableOid") VALUES ('"databaseState"'::regclass);
 
 CREATE TABLE companies (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -33,6 +37,8 @@ CREATE TABLE companies (
   "outageRetryAt" timestamptz NOT NULL DEFAULT now(),
   "skippedRowCount" integer NOT NULL DEFAULT 0,
   "skippedRows" jsonb NOT NULL DEFAULT '[]',
+  -- [{after, before}]: for each restore, the revisions that the backup lacked.
+  "lostRevisions" jsonb NOT NULL DEFAULT '[]',
   "createdAt" timestamptz NOT NULL DEFAULT now()
 );
 
@@ -108,6 +114,8 @@ CREATE TABLE clients (
   "searchText" text NOT NULL,
   -- Set in place of "externalId" when accounting matched it to another client.
   "duplicateExternalId" text,
+  -- The revision of a user's last edit, which an older copy must not undo.
+  "editRevision" bigint NOT NULL DEFAULT 0,
   "failureCount" integer NOT NULL DEFAULT 0,
   "nextAttemptAt" timestamptz NOT NULL DEFAULT now(),
   "updatedAt" timestamptz NOT NULL DEFAULT now(),
@@ -144,6 +152,10 @@ CREATE TABLE orders (
   "cancelRequested" boolean NOT NULL DEFAULT false,
   -- Set before the first call to accounting. From then on a cancel must ask it.
   "mayExistInAccounting" boolean NOT NULL DEFAULT false,
+  -- It was unfinished in a restored backup, or came back from a phone.
+  "isRecoverable" boolean NOT NULL DEFAULT false,
+  -- It may have been cancelled since the backup: look it up, do not submit it.
+  "isHeld" boolean NOT NULL DEFAULT false,
   "remoteId" text,
   "pollCount" integer NOT NULL DEFAULT 0,
   "failureCount" integer NOT NULL DEFAULT 0,
@@ -168,6 +180,7 @@ CREATE TABLE routes (
   "createdBy" uuid NOT NULL REFERENCES users,
   -- [{id, clientId, position, status, checkInAt, lat, lng, skipReason}]
   stops jsonb NOT NULL,
+  "editRevision" bigint NOT NULL DEFAULT nextval('revisions'),
   revision bigint NOT NULL DEFAULT nextval('revisions'),
   PRIMARY KEY ("companyId", id),
   UNIQUE ("repId", date),
@@ -183,6 +196,7 @@ CREATE TABLE plans (
   month text NOT NULL,
   "targetSum" numeric NOT NULL,
   "targetVisits" integer NOT NULL,
+  "editRevision" bigint NOT NULL DEFAULT nextval('revisions'),
   revision bigint NOT NULL DEFAULT nextval('revisions'),
   PRIMARY KEY ("companyId", id),
   UNIQUE ("repId", month),

@@ -7,6 +7,7 @@ import {createDatabase, migrateDatabase} from './config/database.js';
 import {createLogger} from './config/logger.js';
 import {startJobs} from './jobs/startJobs.js';
 import {serveEvents} from './realtime/eventSocket.js';
+import {assertRestoreFinished} from './services/recovery/restoreService.js';
 import {StartupError} from './utils/StartupError.js';
 
 /** Longer than the 60 s after which common proxies drop an idle connection. */
@@ -74,6 +75,7 @@ export async function startServer(config) {
   try {
     const httpServer = createHttpServer(createApp(context), config.tls);
     await migrateDatabase(database, config.databaseUrl);
+    await assertRestoreFinished(database);
     stopFunctions.push(await serveEvents(context, httpServer));
     const url = await listen(httpServer, config);
     stopFunctions.push(() => closeHttpServer(httpServer));

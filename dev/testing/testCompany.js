@@ -133,6 +133,19 @@ export function buildOrderUpload({clients, products}, fields = {}) {
   };
 }
 
+/** Returns a body for `PUT /recovery/orders/:id`: the rep's queued order. */
+export function buildOrderCopy(company, fields) {
+  return buildOrderUpload(company, {
+    repId: company.rep.id,
+    number: 'INV-7',
+    status: 'queued',
+    cancelRequested: false,
+    isSentByCaller: true,
+    lines: [{name: 'Product 1', sku: 'SKU-1', unit: 'kg'}],
+    ...fields,
+  });
+}
+
 /** Uploads an order as `user`, and returns the stored record. */
 export async function storeOrder(company, user, fields) {
   const upload = buildOrderUpload(company, fields);

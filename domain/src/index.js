@@ -13,6 +13,7 @@ export * from './schemas/accountingSchemas.js';
 export * from './schemas/clientSchemas.js';
 export * from './schemas/fields.js';
 export * from './schemas/orderSchemas.js';
+export * from './schemas/recoverySchemas.js';
 export * from './schemas/routeSchemas.js';
 export * from './schemas/traderSchemas.js';
 export * from './schemas/validationProblems.js';

@@ -22,6 +22,11 @@ export function getNextRevision(transaction) {
   return transaction.raw(`nextval('revisions')`);
 }
 
+/** The column that a user's edit of a client, route or plan also sets. */
+export function getEditStamp(transaction) {
+  return {editRevision: getNextRevision(transaction)};
+}
+
 /** Updates one synced row under the company's lock, and returns it. */
 export async function updateSyncedRow(transaction, table, row, changes) {
   const [updatedRow] = await transaction(table)

@@ -1,7 +1,8 @@
-/** Returns the session's user, with `tokenHash` and `sessionExpiresAt`. */
+/** Returns the session's user, with `tokenHash`, `sessionExpiresAt` and `databaseEpoch`. */
 export async function findSessionUser(database, tokenHash) {
   const {rows} = await database.raw(
-    `SELECT users.*, "tokenHash", "expiresAt" AS "sessionExpiresAt"
+    `SELECT users.*, "tokenHash", "expiresAt" AS "sessionExpiresAt",
+       (SELECT epoch FROM "databaseState") AS "databaseEpoch"
      FROM sessions JOIN users ON users.id = sessions."userId"
      WHERE "tokenHash" = ? AND "expiresAt" > now()`,
     [tokenHash],

@@ -13,7 +13,7 @@ export function findUserByInvitation(database, invitationHash) {
 export async function insertUser(transaction, fields) {
   const [user] = await transaction('users')
     .insert(fields, '*')
-    .onConflict('email')
+    .onConflict()
     .ignore();
   return user;
 }

@@ -2,6 +2,7 @@ import {createId} from '@routebook/domain';
 import {startMockAccounting} from '../../../dev/mockAccounting/startMockAccounting.js';
 import {
   buildCatalog,
+  buildOrderCopy,
   buildOrderUpload,
   createApiClient,
   getOutcome,
@@ -10,6 +11,7 @@ import {
   updateRow,
 } from '../../../dev/testing/index.js';
 import {setUpServerFixture} from '../../../dev/testing/serverFixture.js';
+import {updateCompany} from '../models/companyModel.js';
 import {SYNCED_TABLES} from '../models/syncModel.js';
 import {apiRouter} from './index.js';
 
@@ -37,6 +39,9 @@ async function createRecords() {
       targetVisits: 1,
     },
   };
+  await updateCompany(server.database, company.id, {
+    lostRevisions: JSON.stringify([{after: 0, before: 2}]),
+  });
   await rep.api.post('/orders').send(records.order).expect(200);
   await supervisor.api
     .put(`/routes/${records.route.id}`)
@@ -114,6 +119,30 @@ const ROUTES = {
     outsider: 'UNKNOWN_USER',
     getId: ({plan}) => plan.id,
     getBody: ({plan}) => ({...plan, targetVisits: 2}),
+  },
+  'put /recovery/clients/:id': {
+    allowed: EVERYONE,
+    outsider: 'FORBIDDEN',
+    getId: () => company.clients[0].id,
+    getBody: () => ({name: 'Edited', note: 'Edited', revision: 1}),
+  },
+  'put /recovery/orders/:id': {
+    allowed: ['rep', ...SUPERVISORS],
+    outsider: 'FORBIDDEN',
+    getId: ({order}) => order.id,
+    getBody: ({order}) => buildOrderCopy(company, {id: order.id}),
+  },
+  'put /recovery/plans/:id': {
+    allowed: SUPERVISORS,
+    outsider: 'FORBIDDEN',
+    getId: ({plan}) => plan.id,
+    getBody: ({plan}) => ({...plan, revision: 1}),
+  },
+  'put /recovery/routes/:id': {
+    allowed: ['rep', ...SUPERVISORS],
+    outsider: 'FORBIDDEN',
+    getId: ({route}) => route.id,
+    getBody: ({route}) => ({...route, stops: [], revision: 1}),
   },
   'post /users': {
     allowed: ['admin'],

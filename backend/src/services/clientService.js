@@ -10,7 +10,11 @@ import {
   getAttemptReset,
   insertRecord,
 } from '../models/recordModel.js';
-import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
+import {
+  getEditStamp,
+  updateSyncedRow,
+  withCompanyLock,
+} from '../models/revisionModel.js';
 import {hasChanges} from '../utils/hasChanges.js';
 import {getRecord} from './references.js';
 import {serializeClient} from './serializers.js';
@@ -40,6 +44,7 @@ async function updateClient(transaction, client, changes) {
   const updatedClient = await updateSyncedRow(transaction, 'clients', client, {
     ...changes,
     ...getAttemptReset(transaction),
+    ...getEditStamp(transaction),
     searchText: getClientSearchText({...client, ...changes}),
     updatedAt: transaction.fn.now(),
   });
@@ -47,7 +52,7 @@ async function updateClient(transaction, client, changes) {
 }
 
 /** Saving a client that accounting refused submits it again. */
-function getClientChanges(client, edit) {
+export function getClientChanges(client, edit) {
   const fields = getEditableClientFields(client, edit);
   return isOwnedByAccounting(client)
     ? fields

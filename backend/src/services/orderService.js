@@ -20,7 +20,7 @@ function createConflictError(order, reason) {
   );
 }
 
-async function updateOrder(transaction, order, changes) {
+export async function updateOrder(transaction, order, changes) {
   const {companyId, repId} = order;
   await enqueueForwarding(transaction, companyId);
   await publishEvent(transaction, {companyId, type: 'order', repId});
@@ -51,14 +51,18 @@ async function createOrder(database, user, upload, status) {
   });
 }
 
+export function assertOrderAccess(user, order) {
+  if (order.repId !== user.id && user.role !== 'supervisor') {
+    throw new ApiError('FORBIDDEN', `Order ${order.id} is another rep's.`);
+  }
+}
+
 /** Runs `work(transaction, order)` under the lock, for its rep or a supervisor. */
 function withStoredOrder(database, user, orderId, work) {
   const {companyId} = user;
   return withCompanyLock(database, companyId, async transaction => {
     const order = await getRecord(transaction, 'orders', companyId, orderId);
-    if (order.repId !== user.id && user.role !== 'supervisor') {
-      throw new ApiError('FORBIDDEN', `Order ${orderId} is another rep's.`);
-    }
+    assertOrderAccess(user, order);
     return work(transaction, order);
   });
 }
@@ -87,6 +91,7 @@ async function applyRepeatedUpload(transaction, order, upload) {
     errorText: null,
     externalDocNo: null,
     externalTotal: null,
+    isHeld: false,
   });
 }
 

@@ -1,6 +1,10 @@
 import {publishEvent} from '../models/eventModel.js';
 import {insertRecord} from '../models/recordModel.js';
-import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
+import {
+  getEditStamp,
+  updateSyncedRow,
+  withCompanyLock,
+} from '../models/revisionModel.js';
 import {hasChanges} from '../utils/hasChanges.js';
 import {findAssignment} from './assignments.js';
 import {serializePlan} from './serializers.js';
@@ -18,7 +22,10 @@ export function savePlan({database}, {companyId}, id, fields) {
       return serializePlan(stored);
     }
     const plan = stored
-      ? await updateSyncedRow(transaction, 'plans', stored, fields)
+      ? await updateSyncedRow(transaction, 'plans', stored, {
+          ...fields,
+          ...getEditStamp(transaction),
+        })
       : await insertRecord(transaction, 'plans', {...fields, companyId, id});
     await publishEvent(transaction, {companyId, type: 'plan', repId});
     return serializePlan(plan);

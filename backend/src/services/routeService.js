@@ -1,7 +1,11 @@
 import {applyCheckIn, createId, mergeRouteStops} from '@routebook/domain';
 import {publishEvent} from '../models/eventModel.js';
 import {insertRecord} from '../models/recordModel.js';
-import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
+import {
+  getEditStamp,
+  updateSyncedRow,
+  withCompanyLock,
+} from '../models/revisionModel.js';
 import {ApiError} from '../utils/ApiError.js';
 import {hasChanges} from '../utils/hasChanges.js';
 import {findAssignment} from './assignments.js';
@@ -31,6 +35,7 @@ async function updateStops(transaction, route, stops, eventType) {
   }
   const updatedRoute = await updateSyncedRow(transaction, 'routes', route, {
     stops: JSON.stringify(replaceTakenStopIds(stops, route.stops)),
+    ...(eventType === 'route' && getEditStamp(transaction)),
   });
   return announceRoute(transaction, updatedRoute, eventType);
 }

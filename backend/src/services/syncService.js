@@ -9,6 +9,7 @@ import {
   SYNCED_TABLES,
   withSnapshot,
 } from '../models/syncModel.js';
+import {ApiError} from '../utils/ApiError.js';
 import {getCompanyRecord} from './companyService.js';
 import {
   serializeClient,
@@ -78,6 +79,16 @@ async function readChanges(snapshot, user, cursorRevisions) {
   return {lists, revisions, pendingTables: SYNCED_TABLES.filter(isPending)};
 }
 
+/** A phone's records may refer to products and clients that the backup lacks. */
+function assertCatalogRead({accountingSettings, catalogRefreshedAt}) {
+  if (accountingSettings && !catalogRefreshedAt) {
+    throw new ApiError(
+      'SERVICE_UNAVAILABLE',
+      'The database was restored, and accounting has not been read since.',
+    );
+  }
+}
+
 /**
  * Returns the page of changes after the cursor `since`. A cursor that is
  * unreadable, or from another role or database epoch, restarts the full pull.
@@ -91,6 +102,9 @@ export async function getSyncPage({database}, caller, since) {
     const epoch = await findEpoch(snapshot);
 
     const cursor = decodeCursor(since);
+    if (cursor && cursor.epoch !== epoch) {
+      assertCatalogRead(company);
+    }
     const isFullPull = cursor?.epoch !== epoch || cursor.role !== user.role;
     const {lists, revisions, pendingTables} = await readChanges(
       snapshot,
@@ -99,6 +113,8 @@ export async function getSyncPage({database}, caller, since) {
     );
     return {
       cursor: encodeCursor({epoch, role: user.role, revisions}),
+      epoch,
+      lostRevisions: isFullPull ? company.lostRevisions : undefined,
       hasMore: pendingTables.length > 0,
       resetRequired: isFullPull && Boolean(since),
       pendingTables,

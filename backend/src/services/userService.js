@@ -1,3 +1,4 @@
+import {deriveId} from '@routebook/domain';
 import {addDays} from 'date-fns';
 import {publishAccessChange, publishEvent} from '../models/eventModel.js';
 import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
@@ -62,6 +63,8 @@ export async function addInvitedUser(transaction, companyId, fields) {
     ...fields,
     ...getInvitationColumns(invitationCode),
     companyId,
+    // A user whom a restore lost is invited again, and finds their phone's data.
+    id: deriveId('user', companyId, fields.email),
   });
   if (!user) {
     throw new ApiError(

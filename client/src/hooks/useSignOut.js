@@ -25,12 +25,15 @@ export function useSignOut() {
 
   return async function signOut() {
     const unsentWork = await syncStore.countUnsentWork();
+    const syncedMessageKey = syncStore.isPasswordRequired
+      ? 'auth.signOut.sessionEndedMessage'
+      : 'auth.signOut.message';
     const isConfirmed = await confirm({
       title: t(
         unsentWork.isEmpty ? 'auth.signOut.title' : 'auth.signOut.unsentTitle',
       ),
       message: unsentWork.isEmpty
-        ? t('auth.signOut.message')
+        ? t(syncedMessageKey)
         : describeUnsentWork(unsentWork),
       confirmLabel: t('auth.signOut.action'),
       isDestructive: true,

@@ -1,6 +1,7 @@
 import {
   buildWhere,
   createSearchConditions,
+  createRevisionCondition,
   HAS_NO_OUTBOX_ENTRY,
 } from './conditions';
 import {defineTable} from './defineTable';
@@ -58,6 +59,11 @@ export const clientRepository = {
 
   setArchived(connection, id, archived) {
     return table.update(connection, id, {archived});
+  },
+
+  listLost(connection, lostRevisions) {
+    const [sql, parameters] = createRevisionCondition(lostRevisions);
+    return table.select(connection, `WHERE ${sql}`, parameters);
   },
 
   removeById(connection, id) {

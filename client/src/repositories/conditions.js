@@ -30,5 +30,15 @@ export function createSearchConditions(
     .map(createCondition);
 }
 
+/** Matches the rows whose revision is in one of `ranges`, each `{after, before}`. */
+export function createRevisionCondition(ranges) {
+  const rangeSql = '(revision > ? AND revision < ?)';
+  return [
+    ranges.map(() => rangeSql).join(' OR ') || '0',
+    // As text, because Android writes a large number in exponent notation.
+    ranges.flatMap(({after, before}) => [String(after), String(before)]),
+  ];
+}
+
 /** Matches the rows that no outbox entry refers to. */
 export const HAS_NO_OUTBOX_ENTRY = 'id NOT IN (SELECT recordId FROM outbox)';

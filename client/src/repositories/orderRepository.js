@@ -6,6 +6,7 @@ import {
 import {
   buildWhere,
   createSearchConditions,
+  createRevisionCondition,
   HAS_NO_OUTBOX_ENTRY,
 } from './conditions';
 import {defineTable} from './defineTable';
@@ -158,6 +159,24 @@ export const orderRepository = {
       [invoicePrefix, invoicePrefix, invoicePrefix],
     );
     return highestNo ?? 0;
+  },
+
+  /**
+   * The orders that a restored server may lack, oldest first: those with
+   * `lostRevisions`, and those still on their way to it or to accounting.
+   */
+  listLost(connection, lostRevisions) {
+    const [sql, parameters] = createRevisionCondition(lostRevisions);
+    return table.select(
+      connection,
+      `WHERE ${sql} OR (status = 'queued' AND mayExistOnServer = 1)
+       ORDER BY createdAt`,
+      parameters,
+    );
+  },
+
+  removeById(connection, id) {
+    return table.remove(connection, 'WHERE id = ?', [id]);
   },
 
   removeDraft(connection, id) {

@@ -29,6 +29,15 @@ export const outboxRepository = {
     ]);
   },
 
+  /** Stores `entries` as the whole outbox, in their order and under new ids. */
+  async replaceAll(connection, entries) {
+    await table.remove(connection);
+    await table.saveAll(
+      connection,
+      entries.map(entry => ({...entry, id: null})),
+    );
+  },
+
   listAll(connection) {
     return table.select(connection, 'ORDER BY id');
   },

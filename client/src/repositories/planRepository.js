@@ -1,4 +1,4 @@
-import {HAS_NO_OUTBOX_ENTRY} from './conditions';
+import {createRevisionCondition, HAS_NO_OUTBOX_ENTRY} from './conditions';
 import {defineTable} from './defineTable';
 
 const table = defineTable({
@@ -12,6 +12,11 @@ export const planRepository = {
 
   listByMonth(connection, month) {
     return table.select(connection, 'WHERE month = ?', [month]);
+  },
+
+  listLost(connection, lostRevisions) {
+    const [sql, parameters] = createRevisionCondition(lostRevisions);
+    return table.select(connection, `WHERE ${sql}`, parameters);
   },
 
   removeById(connection, id) {

@@ -1,4 +1,4 @@
-import {HAS_NO_OUTBOX_ENTRY} from './conditions';
+import {createRevisionCondition, HAS_NO_OUTBOX_ENTRY} from './conditions';
 import {defineTable} from './defineTable';
 
 const routeTable = defineTable({
@@ -68,6 +68,18 @@ export const routeRepository = {
       routes.flatMap(({id, repId, date, stops}) =>
         stops.map(stop => ({...stop, routeId: id, repId, date})),
       ),
+    );
+  },
+
+  async listLost(connection, lostRevisions) {
+    const [sql, parameters] = createRevisionCondition(lostRevisions);
+    const routes = await routeTable.select(
+      connection,
+      `WHERE ${sql}`,
+      parameters,
+    );
+    return Promise.all(
+      routes.map(({id}) => routeRepository.findById(connection, id)),
     );
   },
 

@@ -14,7 +14,7 @@ import {
   quantitySchema,
 } from './fields.js';
 
-const orderLineSchema = z.object({
+export const orderLineSchema = z.object({
   id: idSchema,
   productId: idSchema,
   qty: quantitySchema,

@@ -105,12 +105,15 @@ async function requestResult(run, order) {
   if (order.cancelRequested) {
     return withdrawOrder(run, document);
   }
-  if (order.status === 'sent') {
+  if (order.status === 'sent' || order.isHeld) {
     const result = await run.connector.getOrderResult(document);
     // Without a result for this version, accounting has lost the submission.
     if (result && !isStaleRejection(order, result)) {
       return result;
     }
+  }
+  if (order.isHeld) {
+    return {status: 'held', version: order.version};
   }
   // The client was edited while accounting refused its previous fields.
   if (client.syncState === 'pending') {

@@ -12,9 +12,20 @@ import {sanitizeText} from './accountingRun.js';
 const FIRST_POLL_DELAY_MS = 1000;
 const MAX_POLL_DELAY_MS = 5 * 60 * 1000;
 const FINAL_STATUSES = ['accepted', 'cancelled'];
+const HELD_ORDER_TEXT =
+  'The server was restored from a backup, and accounting does not have this order. Check it, then resend or cancel it.';
 
-export function isStaleRejection(order, result) {
-  return result.status === 'rejected' && result.version !== order.version;
+/** After a restore, accounting may know a later version than the server does. */
+export function isStaleRejection(order, {status, version}) {
+  const isCurrent = order.isRecoverable
+    ? version >= order.version
+    : version === order.version;
+  return status === 'rejected' && !isCurrent;
+}
+
+/** A phone's copy may have changed the order during its lookup. */
+function isStaleHold(order, sentOrder, result) {
+  return result.status === 'held' && order.revision !== sentOrder.revision;
 }
 
 /** A document that is live in accounting overrules a cancel request. */
@@ -32,6 +43,8 @@ function getOrderChanges(result) {
       };
     case 'rejected':
       return {status: 'error', errorText: sanitizeText(result.reason)};
+    case 'held':
+      return {status: 'error', errorText: HELD_ORDER_TEXT};
     case 'withdrawn':
       return {status: 'cancelled', errorText: null, cancelRequested: false};
   }
@@ -70,7 +83,8 @@ export async function saveOrderResult({database}, sentOrder, result) {
     );
     if (
       FINAL_STATUSES.includes(order.status) ||
-      isStaleRejection(order, result)
+      isStaleRejection(order, result) ||
+      isStaleHold(order, sentOrder, result)
     ) {
       return;
     }
@@ -87,6 +101,7 @@ export async function saveOrderResult({database}, sentOrder, result) {
     await updateSyncedRow(transaction, 'orders', order, {
       ...getOrderChanges(result),
       ...scheduleChanges,
+      isHeld: result.status === 'held',
       updatedAt: transaction.fn.now(),
     });
     await publishEvent(transaction, {companyId, type: 'order', repId});

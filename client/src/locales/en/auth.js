@@ -54,6 +54,8 @@ export const auth = {
     title: 'Sign out?',
     message:
       'The server has all your work. The company’s data is removed from this phone.',
+    sessionEndedMessage:
+      'The server can’t confirm that it has all your work, so the company’s data stays on this phone until you sign in here again.',
     unsentTitle: 'Sign out with unsent work?',
     unsentMessage:
       'The server doesn’t have these yet:\n\n{{list}}\n\nThey stay on this phone until you sign in here again.',

@@ -42,6 +42,8 @@ export const errors = {
     'The server couldn’t continue the sync. Sign out and sign in again.',
   ROUTE_CONFLICT: 'This route belongs to another representative or day.',
   PLAN_CONFLICT: 'This plan belongs to another representative or month.',
+  DATABASE_RESTORED:
+    'The server was restored from a backup. Your changes will be sent after the next sync.',
   PAYLOAD_TOO_LARGE: 'This is too large to send. Split it into smaller parts.',
   UNKNOWN_CLIENT: 'The server doesn’t know this client. Choose another one.',
   UNKNOWN_PRODUCT: 'One of the goods is no longer in the catalog. Remove it.',

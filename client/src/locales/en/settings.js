@@ -66,6 +66,10 @@ export const settings = {
       saveRoute: 'Route',
       checkIn: 'Visit',
       savePlan: 'Sales plan',
+      recoverClient: 'Client that the server lost',
+      recoverOrder: 'Order that the server lost',
+      recoverPlan: 'Plan that the server lost',
+      recoverRoute: 'Route that the server lost',
     },
   },
 };

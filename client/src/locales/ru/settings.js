@@ -71,6 +71,10 @@ export const settings = {
       saveRoute: 'Маршрут',
       checkIn: 'Визит',
       savePlan: 'План продаж',
+      recoverClient: 'Клиент, утерянный сервером',
+      recoverOrder: 'Заказ, утерянный сервером',
+      recoverPlan: 'План, утерянный сервером',
+      recoverRoute: 'Маршрут, утерянный сервером',
     },
   },
 };

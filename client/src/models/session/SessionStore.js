@@ -102,6 +102,8 @@ export class SessionStore {
   signOut(error = null) {
     return this.mutex.runExclusive(async () => {
       const {session} = this;
+      // The server may have lost this user, and their records, in a restore.
+      const isUnknownToServer = this.stores?.syncStore?.isPasswordRequired;
       await removeAccount(this.adapters);
       this.setState({status: 'signedOut', stores: null, error});
       if (session?.mode !== 'connected') {
@@ -114,7 +116,7 @@ export class SessionStore {
       const unsentWork = await countUnsentWork(session.database).finally(() =>
         this.closeSession(),
       );
-      if (unsentWork.isEmpty) {
+      if (unsentWork.isEmpty && !isUnknownToServer) {
         await this.adapters.database.remove(
           await loadDatabaseName(this.adapters, session.account),
         );

@@ -36,7 +36,7 @@ export class ApiClient {
   }
 
   /** Calls ENDPOINTS[`endpointName`]; `id` fills the `:id` of its path. */
-  async call(endpointName, {id, body, query, signal} = {}) {
+  async call(endpointName, {id, body, query, headers, signal} = {}) {
     const endpoint = ENDPOINTS[endpointName];
     let response;
     try {
@@ -45,7 +45,10 @@ export class ApiClient {
         url: endpoint.path.replace(':id', id),
         params: query,
         data: body,
-        headers: this.token ? {Authorization: `Bearer ${this.token}`} : {},
+        headers: {
+          ...headers,
+          ...(this.token && {Authorization: `Bearer ${this.token}`}),
+        },
         timeout: endpoint.timeout ?? DEFAULT_TIMEOUT_MS,
         signal,
       });

@@ -1,6 +1,6 @@
 import {AppError} from '../AppError';
 
-const RETRYABLE_CLIENT_STATUSES = [408, 429];
+const RETRYABLE_CLIENT_STATUSES = [408, 412, 429];
 
 /**
  * A failed call to the server. `status` is null when the server did not answer

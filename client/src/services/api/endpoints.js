@@ -34,6 +34,26 @@ export const ENDPOINTS = {
   checkIn: {method: 'POST', path: '/checkins', isExpectedBody: isRecord},
   saveRoute: {method: 'PUT', path: '/routes/:id', isExpectedBody: isRecord},
   savePlan: {method: 'PUT', path: '/plans/:id', isExpectedBody: isRecord},
+  recoverClient: {
+    method: 'PUT',
+    path: '/recovery/clients/:id',
+    isExpectedBody: isRecord,
+  },
+  recoverOrder: {
+    method: 'PUT',
+    path: '/recovery/orders/:id',
+    isExpectedBody: isRecord,
+  },
+  recoverPlan: {
+    method: 'PUT',
+    path: '/recovery/plans/:id',
+    isExpectedBody: isRecord,
+  },
+  recoverRoute: {
+    method: 'PUT',
+    path: '/recovery/routes/:id',
+    isExpectedBody: isRecord,
+  },
   createUser: {method: 'POST', path: '/users'},
   updateUser: {method: 'PATCH', path: '/users/:id'},
   createInvitation: {method: 'POST', path: '/users/:id/invitation'},

@@ -36,7 +36,8 @@ export const outboxOrderSubmitter = {
   },
 
   async cancel(transaction, order) {
-    const [upload] = await outboxRepository.listByRecord(transaction, order.id);
+    const entries = await outboxRepository.listByRecord(transaction, order.id);
+    const upload = entries.find(entry => entry.type === 'uploadOrder');
     await outboxRepository.removeByRecord(transaction, {
       type: 'uploadOrder',
       recordId: order.id,

@@ -134,7 +134,11 @@ export class SyncEngine {
       // A long pull gives way between pages, so a new order does not wait for it.
       let hasMore;
       do {
-        hasMore = await pullPage(this.context);
+        const page = await pullPage(this.context);
+        hasMore = page.hasMore;
+        if (page.isRestored) {
+          this.retryNow();
+        }
       } while (hasMore && !this.isRequested);
     });
     this.setState({pullError});

@@ -38,6 +38,11 @@ function applyRouteEdit(storedRoute, {recordId, payload}) {
   return {...route, stops: mergeRouteStops(route.stops, payload.stops)};
 }
 
+/** A copy for a restored server shows as it is, and counts as not stored there. */
+function applyCopy(record, {payload}) {
+  return {...payload, revision: 0};
+}
+
 /**
  * The types of outbox entry, named after their endpoints. `apply(record, entry)`
  * returns the changed record; `record` is null when the entry creates it.
@@ -65,6 +70,9 @@ const CHANGE_TYPES = {
       id: recordId,
     }),
   },
+  recoverClient: {repository: clientRepository, apply: applyCopy},
+  recoverPlan: {repository: planRepository, apply: applyCopy},
+  recoverRoute: {repository: routeRepository, apply: applyCopy},
 };
 
 function applyEntry(record, entry) {
@@ -130,6 +138,9 @@ export async function setChangeError(transaction, entry, error) {
     errorText: error?.message ?? null,
   };
   await outboxRepository.update(transaction, entry.id, rejection);
+  if (entry.type === 'recoverOrder') {
+    return;
+  }
   const entries = await outboxRepository.listByRecord(
     transaction,
     entry.recordId,

@@ -44,12 +44,11 @@ async function adoptServerOrder(transaction, localOrder, serverOrder, userId) {
   if (hasUnconfirmedEdit(localOrder, serverOrder)) {
     await saveLostEdit(transaction, localOrder, userId);
   }
-  await outboxRepository.removeByRecord(transaction, {
-    type: 'uploadOrder',
-    recordId,
-  });
+  for (const type of ['uploadOrder', 'recoverOrder']) {
+    await outboxRepository.removeByRecord(transaction, {type, recordId});
+  }
   if (
-    localOrder.cancelRequested &&
+    (localOrder.cancelRequested || localOrder.status === 'cancelled') &&
     ['sent', 'accepted'].includes(serverOrder.status)
   ) {
     await outboxRepository.removeByRecord(transaction, {
@@ -101,6 +100,29 @@ export async function completeOrderWrite(transaction, serverOrder, userId) {
   );
   if (serverOrder.revision >= localOrder.revision) {
     await adoptServerOrder(transaction, localOrder, serverOrder, userId);
+  }
+}
+
+/** Adopts the `serverOrder` with which a restored server answered a copy. */
+export async function completeOrderRecovery(transaction, serverOrder, userId) {
+  const {id, number, revision} = serverOrder;
+  const localOrder = await orderRepository.findById(transaction, id);
+  if (isCorrectionInProgress(localOrder, serverOrder)) {
+    await orderRepository.update(transaction, id, {number, revision});
+  } else {
+    await adoptServerOrder(transaction, localOrder, serverOrder, userId);
+  }
+}
+
+/** Drops the rejected copy `entry`, and its order unless more of it is unsent. */
+export async function removeOrderCopy(transaction, {id, recordId}) {
+  await outboxRepository.removeById(transaction, id);
+  const otherEntries = await outboxRepository.listByRecord(
+    transaction,
+    recordId,
+  );
+  if (otherEntries.length === 0) {
+    await orderRepository.removeById(transaction, recordId);
   }
 }
 

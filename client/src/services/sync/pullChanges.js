@@ -8,6 +8,7 @@ import {routeRepository} from '../../repositories/routeRepository';
 import {userRepository} from '../../repositories/userRepository';
 import {saveServerRecords} from './localChanges';
 import {savePulledOrders} from './orderSync';
+import {enqueueRecovery} from './recovery';
 
 const REPOSITORIES = {
   users: userRepository,
@@ -22,6 +23,8 @@ const CATALOG_TABLE_NAMES = ['users', 'clients', 'products'];
 
 const INITIAL_PULL_STATE = {
   cursor: null,
+  /** Changes when the server's database is restored from a backup. */
+  epoch: null,
   lastSyncAt: null,
   isCatalogLoaded: false,
   isHistoryLoaded: false,
@@ -45,9 +48,14 @@ export async function clearCursor(transaction) {
   });
 }
 
+function hasNewEpoch({epoch}, page) {
+  return Boolean(epoch) && epoch !== page.epoch;
+}
+
 function getNextPullState(state, page) {
   return {
     cursor: page.cursor,
+    epoch: page.epoch,
     lastSyncAt: page.hasMore ? state.lastSyncAt : new Date().toISOString(),
     isCatalogLoaded:
       state.isCatalogLoaded ||
@@ -78,7 +86,11 @@ async function getNextCompany(transaction, {company, hasMore}) {
 /** Stores one `page` of `GET /sync` together with its cursor. */
 export async function applySyncPage(transaction, page) {
   let pullState = await getPullState(transaction);
-  if (page.resetRequired) {
+  const isRestored = hasNewEpoch(pullState, page);
+  if (isRestored) {
+    await enqueueRecovery(transaction, page.lostRevisions);
+  }
+  if (isRestored || page.resetRequired) {
     pullState = INITIAL_PULL_STATE;
     for (const repository of Object.values(REPOSITORIES)) {
       await repository.removeSynced(transaction);
@@ -95,7 +107,17 @@ export async function applySyncPage(transaction, page) {
       entries,
     );
   }
-  await savePulledOrders(transaction, page.orders, page.user.id);
+  // The answer to a copy that is still to be sent will be newer than this page.
+  const recoveringIds = new Set(
+    entries
+      .filter(({type}) => type === 'recoverOrder')
+      .map(entry => entry.recordId),
+  );
+  await savePulledOrders(
+    transaction,
+    page.orders.filter(({id}) => !recoveringIds.has(id)),
+    page.user.id,
+  );
   await metadataRepository.set(transaction, {
     company: await getNextCompany(transaction, page),
     user: page.user,
@@ -103,15 +125,16 @@ export async function applySyncPage(transaction, page) {
   });
 }
 
-/** Pulls one page and tells whether the server has more. */
+/** Pulls one page. `isRestored` tells that the outbox has copies to send. */
 export async function pullPage({database, api, signal}) {
-  const {cursor} = await getPullState(database);
+  const pullState = await getPullState(database);
+  const {cursor} = pullState;
   const page = await api.call('pullChanges', {query: {since: cursor}, signal});
   return database.runTransaction(async transaction => {
     if ((await getPullState(transaction)).cursor !== cursor) {
-      return true; // `clearCursor` ran while the page was in transit.
+      return {hasMore: true, isRestored: false}; // `clearCursor` ran while the page was in transit.
     }
     await applySyncPage(transaction, page);
-    return page.hasMore;
+    return {hasMore: page.hasMore, isRestored: hasNewEpoch(pullState, page)};
   });
 }

@@ -2,7 +2,12 @@ import {orderRepository} from '../../repositories/orderRepository';
 import {outboxRepository} from '../../repositories/outboxRepository';
 import {ApiError} from '../api/ApiError';
 import {completeChange, setChangeError} from './localChanges';
-import {completeOrderWrite, rejectOrderWrite} from './orderSync';
+import {
+  completeOrderRecovery,
+  completeOrderWrite,
+  rejectOrderWrite,
+} from './orderSync';
+import {getPullState} from './pullChanges';
 
 /** After this many HTTP 500s, independent entries go ahead of an entry. */
 const MAX_BLOCKING_SERVER_ERROR_COUNT = 3;
@@ -43,6 +48,8 @@ async function completeEntry(transaction, entry, record, userId) {
   await outboxRepository.removeById(transaction, entry.id);
   if (isOrderEntry(entry)) {
     await completeOrderWrite(transaction, record, userId);
+  } else if (entry.type === 'recoverOrder') {
+    await completeOrderRecovery(transaction, record, userId);
   } else {
     await completeChange(transaction, entry, record);
   }
@@ -62,11 +69,13 @@ async function rejectEntry(transaction, entry, error) {
 
 /** Sends `entry` and stores the outcome. Throws when it must be sent again. */
 async function pushEntry({database, api, userId, signal}, entry) {
+  const {epoch} = await getPullState(database);
   let record;
   try {
     record = await api.call(entry.type, {
       id: entry.recordId,
       body: entry.payload,
+      headers: {'Database-Epoch': epoch},
       signal,
     });
   } catch (error) {

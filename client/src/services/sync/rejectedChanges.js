@@ -3,9 +3,13 @@ import {outboxRepository} from '../../repositories/outboxRepository';
 import {userRepository} from '../../repositories/userRepository';
 
 async function findSubjectName(connection, {recordId, payload}) {
-  const subject = payload.repId
-    ? await userRepository.findById(connection, payload.repId)
-    : await clientRepository.findById(connection, payload.clientId ?? recordId);
+  const subject =
+    payload.repId && !payload.clientId
+      ? await userRepository.findById(connection, payload.repId)
+      : await clientRepository.findById(
+          connection,
+          payload.clientId ?? recordId,
+        );
   return subject?.name ?? null;
 }
 

@@ -2,6 +2,7 @@ import {orderRepository} from '../../repositories/orderRepository';
 import {outboxRepository} from '../../repositories/outboxRepository';
 import {routeDraftRepository} from '../../repositories/routeDraftRepository';
 import {removeChange, setChangeError} from './localChanges';
+import {removeOrderCopy} from './orderSync';
 import {clearCursor} from './pullChanges';
 
 /** Counts what exists on this phone only, and would be lost with its database. */
@@ -46,7 +47,9 @@ export function retryRejectedChange(session, entryId) {
 /** Drops a rejected outbox entry and restores the server's version. */
 export function discardRejectedChange(session, entryId) {
   return changeRejectedEntry(session, entryId, async (transaction, entry) => {
-    await removeChange(transaction, entry);
+    const removeEntry =
+      entry.type === 'recoverOrder' ? removeOrderCopy : removeChange;
+    await removeEntry(transaction, entry);
     await clearCursor(transaction);
   });
 }

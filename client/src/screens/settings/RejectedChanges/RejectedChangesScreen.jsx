@@ -24,6 +24,10 @@ const CHANGE_ICONS = {
   saveRoute: 'map',
   checkIn: 'map-marker-check',
   savePlan: 'flag',
+  recoverClient: 'storefront',
+  recoverOrder: 'receipt-text',
+  recoverPlan: 'flag',
+  recoverRoute: 'map',
 };
 
 function describeSubject({subjectName, payload}) {
