@@ -218,3 +218,16 @@ test.describe('a new day', () => {
     await expect(getCurrentStop(phone.page)).toContainText('Café Linden');
   });
 });
+
+test('steps to the next week', async ({company, openPhone}) => {
+  await seedRoute(company, {
+    date: addDaysToKey(getTodayKey(), 7),
+    names: ['Café Linden'],
+  });
+  const {page} = await openPhone({user: company.rep});
+  await openRoute(page);
+
+  await getButton(page, 'Next week').click();
+
+  await expect(getRouteStops(page)).toHaveText([/Café Linden/]);
+});

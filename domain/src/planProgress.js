@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import {listMonthDates} from './dates.js';
+import {getDate, getDaysInMonth, parseISO} from 'date-fns';
+import {toMonthKey} from './dates.js';
 import {isPositive, sumDecimals} from './decimals.js';
 
 /** Only these orders count towards a plan. */
@@ -35,24 +36,22 @@ export function getPlanProgress(plan, {sum, visitCount}) {
  * before the month begins. `today` is in progress, so it counts neither way.
  */
 export function getPace(percent, month, today) {
-  const dates = listMonthDates(month);
-  if (percent === null || today < dates[0]) {
+  const currentMonth = toMonthKey(today);
+  if (percent === null || currentMonth < month) {
     return null;
   }
   if (percent >= 100) {
     return 'reached';
   }
-  if (!dates.includes(today)) {
+  if (currentMonth > month) {
     return 'missed';
   }
-  const completedDayCount = dates.indexOf(today);
-  if (
-    percent >
-    getPercent(completedDayCount + 1, dates.length) + PACE_TOLERANCE
-  ) {
+  const date = parseISO(today);
+  const percentPerDay = 100 / getDaysInMonth(date);
+  if (percent > getDate(date) * percentPerDay + PACE_TOLERANCE) {
     return 'ahead';
   }
-  return percent < getPercent(completedDayCount, dates.length) - PACE_TOLERANCE
+  return percent < (getDate(date) - 1) * percentPerDay - PACE_TOLERANCE
     ? 'behind'
     : 'onPace';
 }

@@ -1,9 +1,9 @@
+import {openTab} from '../support/catalogSteps.js';
 import {getButton, getVisibleText} from '../support/orderSteps.js';
 import {
   getRouteStops,
   getVisibleById,
   openSupervisorTab,
-  openTab,
 } from '../support/routeSteps.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
@@ -75,13 +75,13 @@ test('the supervisor area while it loads and when it fails', async ({
   const phone = await openArea(openPhone, {user: company.admin});
   const {page} = phone;
   await expect(getVisibleById(page, 'memberCard').first()).toBeVisible();
-  await phone.setState({failingSqlPattern: 'FROM routeStops'});
+  await phone.setState({failingSqlPattern: 'FROM route'});
   await openTab(page, 'Live');
   await captureTabs(phone, 'error', () => getButton(page, 'Try again'));
 
   await phone.setState({
     failingSqlPattern: null,
-    heldSqlPattern: 'FROM routeStops',
+    heldSqlPattern: 'FROM route',
   });
   await openTab(page, 'Plans');
   await getButton(page, 'Next month').click();

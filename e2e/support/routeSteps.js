@@ -1,6 +1,7 @@
 /** What users do on Home, Route and the supervisor's screens. */
 import {expect} from '@playwright/test';
-import {getButton} from './orderSteps.js';
+import {openTab} from './catalogSteps.js';
+import {getButton, getVisibleText} from './orderSteps.js';
 
 export const ROUTE_CLIENT_NAMES = [
   'Harbour Deli',
@@ -49,10 +50,6 @@ export function getRouteStops(page) {
   return getVisibleById(page, 'routeStop');
 }
 
-export function openTab(page, name) {
-  return page.getByRole('tab', {name}).click();
-}
-
 export async function openRoute(page) {
   await getButton(page, 'Route').click();
   await expect(
@@ -79,4 +76,23 @@ export async function openSupervisorTab(page, tabName) {
 /** Matches rows that contain `names`, one each and in this order. */
 export function toRowPatterns(names) {
   return names.map(name => new RegExp(name));
+}
+
+/** Restarts `phone` as if half of the first sync's orders had arrived, and holds the rest. */
+export async function interruptHistory(phone) {
+  await expect(getVisibleText(phone.page, /^Synced/)).toBeVisible();
+  await phone.setOnline(false);
+  const pullState = {
+    cursor: null,
+    lastSyncAt: null,
+    isCatalogLoaded: true,
+    isHistoryLoaded: false,
+    totals: {orders: 2000},
+    receivedCounts: {orders: 1000},
+  };
+  await phone.queryDatabase(
+    "UPDATE metadata SET value = ? WHERE id = 'pullState'",
+    [JSON.stringify(pullState)],
+  );
+  await phone.restart();
 }

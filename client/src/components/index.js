@@ -34,6 +34,7 @@ export * from './ListToolbar/ListToolbar';
 export * from './MonthCalendar/MonthCalendar';
 export * from './OrderStatusBadge/OrderStatusBadge';
 export * from './PagedList/PagedList';
+export * from './PeriodStepper/PeriodStepper';
 export * from './PressableScale/PressableScale';
 export * from './ProfileHeader/ProfileHeader';
 export * from './ProgressBar/ProgressBar';

@@ -10,11 +10,15 @@ export const visitRepository = {
       ['date BETWEEN ? AND ?', startDate, endDate],
       repId && ['repId = ?', repId],
     ]);
+    // The inner query follows the index, so only one row a route is sorted.
     const rows = await connection.execute(
-      `SELECT repId AS groupKey, COUNT(*) AS stopCount,
-         SUM(status = 'visited') AS visitedCount,
-         SUM(status = 'skipped') AS skippedCount
-       FROM routeStops ${where} GROUP BY repId`,
+      `SELECT repId AS groupKey, SUM(stopCount) AS stopCount,
+         SUM(visitedCount) AS visitedCount, SUM(skippedCount) AS skippedCount
+       FROM (SELECT repId, COUNT(*) AS stopCount,
+               SUM(status = 'visited') AS visitedCount,
+               SUM(status = 'skipped') AS skippedCount
+             FROM routeStops ${where} GROUP BY date, repId)
+       GROUP BY repId`,
       parameters,
     );
     return new Map(rows.map(({groupKey, ...counts}) => [groupKey, counts]));

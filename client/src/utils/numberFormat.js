@@ -10,7 +10,7 @@ import {i18n} from '../locales';
 export const MISSING_VALUE = '—';
 
 const MINUS_SIGN = '−';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 const THOUSANDS_PATTERN = /\B(?=(\d{3})+$)/g;
 
 const patternCache = new Map();

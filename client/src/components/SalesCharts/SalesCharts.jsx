@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BarChart, LineChart} from 'react-native-chart-kit/v2';
+import {Circle} from 'react-native-svg';
 import {FONTS, SPACING, useTheme} from '../../constants';
 import {formatDate} from '../../utils';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -91,11 +92,17 @@ export function PaceChart({series, hasTarget, label}) {
     total: total === null ? null : Number(total),
     paceTotal: Number(paceTotal),
   }));
+  const lastIndex = data.filter(day => day.total !== null).length - 1;
+  const renderLastDot = ({dataIndex, x, y}) =>
+    dataIndex === lastIndex && (
+      <Circle cx={x} cy={y} r={4} fill={colors.primary} />
+    );
   const totalLine = {
     yKey: 'total',
     color: colors.primary,
     strokeWidth: 2.5,
     area: true,
+    dot: true,
   };
   const paceLine = {
     yKey: 'paceTotal',
@@ -114,6 +121,7 @@ export function PaceChart({series, hasTarget, label}) {
           data={data}
           series={hasTarget ? [paceLine, totalLine] : [totalLine]}
           showDots={false}
+          renderDot={renderLastDot}
           labelStrategy="hide"
           yAxisLabelWidth={0}
           formatYLabel={formatNoLabel}
@@ -124,7 +132,8 @@ export function PaceChart({series, hasTarget, label}) {
 }
 
 const styles = StyleSheet.create({
-  plot: {height: CHART_HEIGHT},
+  // The library pads its plot; this aligns the grid with the card's text.
+  plot: {height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginRight: -14},
   axis: {flexDirection: 'row', gap: SPACING.sm},
   caption: {flex: 1},
 });

@@ -1,8 +1,9 @@
-import {listWeekDates} from '@routebook/domain';
+import {addDaysToKey, DAYS_PER_WEEK, listWeekDates} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {createThemedStyles, RADIUS, SPACING, useTheme} from '../../constants';
-import {formatDate} from '../../utils';
+import {formatDate, formatDateRange} from '../../utils';
+import {PeriodStepper} from '../PeriodStepper/PeriodStepper';
 import {PressableScale} from '../PressableScale/PressableScale';
 import {ThemedText} from '../ThemedText/ThemedText';
 
@@ -14,6 +15,7 @@ export function WeekStrip({value, today, routeDates = [], onChange}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  const dates = listWeekDates(value);
 
   function renderDay(date) {
     const isSelected = date === value;
@@ -49,16 +51,26 @@ export function WeekStrip({value, today, routeDates = [], onChange}) {
   }
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('route.chooseDay')}
-      style={styles.week}>
-      {listWeekDates(value).map(renderDay)}
+    <View style={styles.container}>
+      <PeriodStepper
+        variant="label"
+        title={formatDateRange({from: dates[0], to: dates[dates.length - 1]})}
+        previousLabel={t('route.previousWeek')}
+        nextLabel={t('route.nextWeek')}
+        onStep={step => onChange(addDaysToKey(value, step * DAYS_PER_WEEK))}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t('route.chooseDay')}
+        style={styles.week}>
+        {dates.map(renderDay)}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  container: {gap: SPACING.sm},
   week: {flexDirection: 'row', gap: SPACING.xs},
   day: {
     flex: 1,

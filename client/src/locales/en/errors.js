@@ -9,6 +9,7 @@ export const errors = {
     'Routebook connects only over HTTPS. Remove “http://” from the address',
   INVOICE_NUMBER_IN_USE: 'Earlier numbers are taken. Enter {{minimum}} or more',
   ORDER_NOT_CANCELLABLE: 'This order can no longer be cancelled.',
+  TOO_MANY_STOPS: 'A route holds at most {{maximum}} stops.',
   SKU_IN_USE: 'Another product, maybe an archived one, has this SKU.',
   BARCODE_IN_USE: 'Another product, maybe an archived one, has this barcode.',
   ORDER_NOT_EDITABLE: 'This order can no longer be edited.',

@@ -1,6 +1,8 @@
 export const route = {
   title: 'Route',
   chooseDay: 'Choose a day',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
   dayWithRoute: '{{day}}, has a route',
   doneOf: '{{doneCount}} of {{stopCount}} done',
   results: '{{visitedCount}} visited · {{skippedCount}} skipped',

@@ -1,6 +1,8 @@
 export const route = {
   title: 'Маршрут',
   chooseDay: 'Выберите день',
+  previousWeek: 'Предыдущая неделя',
+  nextWeek: 'Следующая неделя',
   dayWithRoute: '{{day}}, есть маршрут',
   doneOf: 'Пройдено {{doneCount}} из {{stopCount}}',
   results: 'Визитов: {{visitedCount}} · пропусков: {{skippedCount}}',

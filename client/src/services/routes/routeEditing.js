@@ -10,7 +10,7 @@ import {
   mergeRouteStops,
 } from '@routebook/domain';
 import {routeDraftRepository} from '../../repositories/routeDraftRepository';
-import {createFieldError} from '../AppError';
+import {AppError} from '../AppError';
 import {saveRoute} from './routeChanges';
 import {attachClients, listStoredStops} from './routeQueries';
 
@@ -19,7 +19,11 @@ const getClientIds = stops => stops.map(stop => stop.clientId);
 function appendNew(clientIds, addedIds) {
   const allIds = [...new Set([...clientIds, ...addedIds])];
   if (allIds.length > MAX_ROUTE_STOP_COUNT) {
-    throw createFieldError('stops', 'tooManyStops');
+    throw new AppError(
+      'TOO_MANY_STOPS',
+      `stop count ${allIds.length} exceeds ${MAX_ROUTE_STOP_COUNT}`,
+      {details: {maximum: MAX_ROUTE_STOP_COUNT}},
+    );
   }
   return allIds;
 }

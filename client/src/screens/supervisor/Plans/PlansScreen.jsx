@@ -2,16 +2,13 @@ import {addMonthsToKey, toMonthKey} from '@routebook/domain';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
   Banner,
-  IconButton,
+  PeriodStepper,
   ScreenContainer,
   showToast,
-  ThemedText,
 } from '../../../components';
-import {SPACING} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useToday} from '../../../hooks/useNow';
 import {useStores} from '../../../hooks/useStores';
@@ -23,29 +20,6 @@ import {SupervisorHeader} from '../SupervisorHeader';
 import {MemberPlanCard} from './MemberPlanCard';
 import {PlanSheet} from './PlanSheet';
 import {TeamPlanCard} from './TeamPlanCard';
-
-function MonthStepper({month, onStep}) {
-  const {t} = useTranslation();
-  return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="chevron-left"
-        color="text"
-        label={t('common.dates.previousMonth')}
-        onPress={() => onStep(-1)}
-      />
-      <ThemedText role="heading" variant="section">
-        {formatDate(month, 'month')}
-      </ThemedText>
-      <IconButton
-        icon="chevron-right"
-        color="text"
-        label={t('common.dates.nextMonth')}
-        onPress={() => onStep(1)}
-      />
-    </View>
-  );
-}
 
 function TeamPlans({team, month, currency}) {
   const {t} = useTranslation();
@@ -132,21 +106,13 @@ export const PlansScreen = observer(function PlansScreen() {
     <ScreenContainer
       onRefresh={useSyncRefresh()}
       header={<SupervisorHeader title={t('common.tabs.plans')} />}>
-      <MonthStepper
-        month={month}
+      <PeriodStepper
+        title={formatDate(month, 'month')}
+        previousLabel={t('common.dates.previousMonth')}
+        nextLabel={t('common.dates.nextMonth')}
         onStep={step => setSelectedMonth(addMonthsToKey(month, step))}
       />
       <MonthPlans key={month} month={month} today={today} currency={currency} />
     </ScreenContainer>
   );
-});
-
-const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginHorizontal: -SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
 });

@@ -52,7 +52,7 @@ function DayActivity({repId, date, currency}) {
               tone="primary"
               label={t('team.revenue')}
               value={formatWholeMoney(sales.sum, currency)}
-              style={styles.tile}
+              style={styles.wideTile}
             />
             <StatTile
               label={t('team.visits')}
@@ -169,4 +169,5 @@ export const RepDayScreen = observer(function RepDayScreen({route}) {
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', gap: SPACING.sm},
   tile: {flexBasis: 0},
+  wideTile: {flexBasis: 0, flexGrow: 1.6},
 });

@@ -11,13 +11,15 @@ import {
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
-import {formatDate} from '../../../utils';
+import {formatDate, NO_BREAK_SPACE} from '../../../utils';
 
 const WEEK_COUNTS = [1, 2, 4, 8, 12];
 const DEFAULT_WEEK_COUNT = 4;
 
 function formatDays(days) {
-  return days.map(day => formatDate(day.date, 'short')).join(', ');
+  return days
+    .map(day => formatDate(day.date, 'short').replace(' ', NO_BREAK_SPACE))
+    .join(', ');
 }
 
 function RepeatForm({routeKey, onRepeated}) {
