@@ -1,37 +1,19 @@
 import {
+  activateOnNewPhone,
   fillConnection,
   fillFields,
   openSettings,
   pressButton,
   pressSheetButton,
+  shareInvitationCode,
 } from './support/accountSteps.js';
 import {expect, test} from './support/fixtures.js';
-
-const INVITATION_CODE_PATTERN = /Invitation code: (\S+)/;
 
 async function openUser(openPhone, admin, user) {
   const phone = await openPhone({user: admin});
   await openSettings(phone.page, 'Users');
   await pressButton(phone.page, new RegExp(`^${user.name} `));
   return phone;
-}
-
-async function shareInvitationCode(phone) {
-  await pressButton(phone.page, 'Share invitation');
-  const {message} = await phone.waitForShare();
-  return INVITATION_CODE_PATTERN.exec(message)[1];
-}
-
-async function activateOnNewPhone(openPhone, invitationCode) {
-  const {page} = await openPhone();
-  await pressButton(page, 'I have an invitation code');
-  await fillFields(page, {
-    'Invitation code': invitationCode,
-    'New password': 'a new password',
-  });
-  await pressButton(page, 'Set password and sign in');
-  await openSettings(page);
-  return page;
 }
 
 test('an invited rep signs in with the shared code', async ({
@@ -45,10 +27,11 @@ test('an invited rep signs in with the shared code', async ({
   await fillFields(phone.page, {Name: 'Noor Haddad', 'E-mail': email});
   await pressButton(phone.page, 'Create code');
 
-  const repPage = await activateOnNewPhone(
+  const {page: repPage} = await activateOnNewPhone(
     openPhone,
     await shareInvitationCode(phone),
   );
+  await openSettings(repPage);
 
   await expect(repPage.getByText(email)).toBeVisible();
 });
@@ -74,10 +57,11 @@ test('a password reset gives a code that signs the user in', async ({
   await pressButton(phone.page, 'Reset password');
   await pressSheetButton(phone.page, 'Create code');
 
-  const repPage = await activateOnNewPhone(
+  const {page: repPage} = await activateOnNewPhone(
     openPhone,
     await shareInvitationCode(phone),
   );
+  await openSettings(repPage);
 
   await expect(repPage.getByText(company.rep.email)).toBeVisible();
 });

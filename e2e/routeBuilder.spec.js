@@ -5,6 +5,7 @@ import {expect, test} from './support/fixtures.js';
 import {getButton, getVisibleText} from './support/orderSteps.js';
 import {
   checkIn,
+  getCard,
   getRouteStops,
   getVisibleById,
   openRoute,
@@ -19,7 +20,7 @@ const DRAG_STEP_COUNT = 20;
 
 async function selectRep(page, rep) {
   await getButton(page, /^Route of/).click();
-  await page.getByRole('dialog').getByRole('radio', {name: rep.name}).click();
+  await page.getByRole('dialog').getByText(rep.name, {exact: true}).click();
   await expect(getButton(page, `Route of ${rep.name}`)).toBeVisible();
 }
 
@@ -214,9 +215,7 @@ test.describe('with a saved route', () => {
 
   test('opens from a rep’s day on that rep', async ({company}) => {
     await openTab(page, 'Team');
-    await getVisibleById(page, 'memberCard')
-      .filter({hasText: company.otherRep.name})
-      .click();
+    await getCard(page, 'memberCard', company.otherRep).click();
 
     await getButton(page, 'Route').click();
 

@@ -10,6 +10,7 @@ import {
 import {
   checkIn,
   findByName,
+  getCard,
   getCurrentStop,
   getVisibleById,
   openRoute,
@@ -20,10 +21,6 @@ import {
 } from './support/routeSteps.js';
 
 const POSITION = {lat: 51.5, lng: -0.12};
-
-function getCard(page, testId, rep) {
-  return getVisibleById(page, testId).filter({hasText: rep.name});
-}
 
 async function openSupervisorPhone(openPhone, company, tabName) {
   const phone = await openPhone({user: company.supervisor});

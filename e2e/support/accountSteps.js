@@ -1,5 +1,7 @@
 /** Steps that the specs of sign-in, Settings and administration share. */
 
+const INVITATION_CODE_PATTERN = /Invitation code: (\S+)/;
+
 export function pressButton(page, name) {
   return page.getByRole('button', {name}).last().click();
 }
@@ -29,6 +31,24 @@ export function pressSheetButton(page, name) {
     .getByRole('dialog')
     .getByRole('button', {name, exact: true})
     .click();
+}
+
+export async function shareInvitationCode(phone) {
+  await pressButton(phone.page, 'Share invitation');
+  const {message} = await phone.waitForShare();
+  return INVITATION_CODE_PATTERN.exec(message)[1];
+}
+
+export async function activateOnNewPhone(openPhone, invitationCode) {
+  const phone = await openPhone();
+  const {page} = phone;
+  await pressButton(page, 'I have an invitation code');
+  await fillFields(page, {
+    'Invitation code': invitationCode,
+    'New password': 'a new password',
+  });
+  await pressButton(page, 'Set password and sign in');
+  return phone;
 }
 
 export async function fillConnection(page, {endpoint, credentials}) {

@@ -42,6 +42,12 @@ export function getVisibleById(page, testId) {
   return page.getByTestId(testId).filter({visible: true});
 }
 
+export function getCard(page, testId, rep) {
+  return getVisibleById(page, testId).filter({
+    has: page.getByText(rep.name, {exact: true}),
+  });
+}
+
 export function getCurrentStop(page) {
   return getVisibleById(page, 'currentStop');
 }

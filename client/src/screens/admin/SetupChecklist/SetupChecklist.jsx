@@ -2,65 +2,25 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {
-  Banner,
-  IconTile,
-  ListRow,
-  ProgressBar,
-  RowGroup,
-  ThemedText,
-} from '../../../components';
-import {SCREENS, SPACING} from '../../../constants';
+import {Banner, StepList} from '../../../components';
+import {SCREENS} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 
 function SetupSteps({steps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const doneCount = steps.filter(step => step.isDone).length;
-  const nextStep = steps.find(step => !step.isDone);
-
   return (
-    <RowGroup isHighlighted>
-      <View style={styles.header}>
-        <ThemedText role="heading" variant="section">
-          {t('admin.setup.title')}
-        </ThemedText>
-        <ProgressBar
-          label={t('admin.setup.subtitle')}
-          valueText={t('admin.setup.progress', {
-            doneCount,
-            stepCount: steps.length,
-          })}
-          percent={(100 * doneCount) / steps.length}
-        />
-      </View>
-      {steps.map((step, index) => (
-        <ListRow
-          key={step.name}
-          left={
-            <IconTile
-              isRound
-              size={32}
-              icon={step.isDone ? 'check' : undefined}
-              text={index + 1}
-              tone={step.isDone ? 'success' : 'primary'}
-              isFilled={step === nextStep}
-            />
-          }
-          title={t(`admin.setup.${step.name}`)}
-          subtitle={t(
-            step.isDone
-              ? 'common.actions.done'
-              : `admin.setup.hints.${step.name}`,
-          )}
-          onPress={
-            step.isDone ? undefined : () => navigation.navigate(step.screen)
-          }
-        />
-      ))}
-    </RowGroup>
+    <StepList
+      title={t('admin.setup.title')}
+      subtitle={t('admin.setup.subtitle')}
+      steps={steps.map(({name, screen, isDone}) => ({
+        title: t(`admin.setup.${name}`),
+        subtitle: t(`admin.setup.hints.${name}`),
+        isDone,
+        onPress: () => navigation.navigate(screen),
+      }))}
+    />
   );
 }
 
@@ -110,8 +70,4 @@ export const SetupChecklist = observer(function SetupChecklist() {
       ]}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  header: {gap: 2, paddingVertical: SPACING.md},
 });
