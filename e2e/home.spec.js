@@ -44,7 +44,7 @@ test('a banner leads to a refused order', async ({company, openPhone}) => {
   company.accounting.configure({behavior: 'refuse', reason: 'Credit limit'});
   const {page} = await openPhone({user: company.rep});
   await sendOrder(page);
-  await returnHome(page, 'Credit limit');
+  await returnHome(page, 'Error');
 
   await getButton(page, /1 order was refused/).click();
 

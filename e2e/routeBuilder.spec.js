@@ -44,6 +44,10 @@ async function dragStop(page, fromIndex, toIndex) {
   await handles.nth(fromIndex).hover();
   const target = await handles.nth(toIndex).boundingBox();
   await page.mouse.down();
+  // The lifted card is scaled up.
+  await expect
+    .poll(async () => (await handles.nth(fromIndex).boundingBox()).width)
+    .toBeGreaterThan(target.width);
   await page.mouse.move(target.x + target.width / 2, target.y, {
     steps: DRAG_STEP_COUNT,
   });

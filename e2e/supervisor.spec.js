@@ -25,7 +25,10 @@ const POSITION = {lat: 51.5, lng: -0.12};
 async function openSupervisorPhone(openPhone, company, tabName) {
   const phone = await openPhone({user: company.supervisor});
   await openSupervisorTab(phone.page, tabName);
-  await expect(getVisibleText(phone.page, /Live · Data as of/)).toBeVisible();
+  // The tabs that were opened earlier stay in the page.
+  await expect(
+    getVisibleText(phone.page, /Live · Data as of/).last(),
+  ).toBeVisible();
   return phone;
 }
 

@@ -105,6 +105,8 @@ export function SortableStops({routeKey, stops, scrollRef}) {
         rowGap={SPACING.sm}
         overDrag="vertical"
         dragActivationDelay={0}
+        // A drag starts a frame after the touch; a quick finger has moved by then.
+        dragActivationFailOffset={SIZES.control}
         activeItemScale={1.03}
         inactiveItemOpacity={1}
         enableActiveItemSnap={false}
