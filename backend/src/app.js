@@ -18,7 +18,6 @@ export function createApp(context) {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(express.json({limit: '1mb'}));
   app.use(apiRouter);
   app.use(rejectUnknownRoute);
   app.use(sendError);

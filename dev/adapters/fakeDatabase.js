@@ -131,8 +131,28 @@ export function createFakeDatabase({
     return connection.execute(sql, parameters);
   }
 
+  function readDatabaseFile(name) {
+    return storage.get(`database:${name}`);
+  }
+
+  /** Damages the file by inverting every byte. A second call repairs it. */
+  async function invertDatabaseFile(name) {
+    await openConnections.get(name)?.close();
+    const bytes = await readDatabaseFile(name);
+    await storage.set(
+      `database:${name}`,
+      bytes.map(byte => 255 - byte),
+    );
+  }
+
   return {
     adapter: {open, remove},
-    controls: {closeDatabases, listDatabaseNames, queryDatabase},
+    controls: {
+      closeDatabases,
+      invertDatabaseFile,
+      listDatabaseNames,
+      queryDatabase,
+      readDatabaseFile,
+    },
   };
 }

@@ -93,6 +93,14 @@ export class Phone {
     return this.#callControl('listDatabaseNames');
   }
 
+  readDatabaseFile(name) {
+    return this.#callControl('readDatabaseFile', name);
+  }
+
+  invertDatabaseFile(name) {
+    return this.#callControl('invertDatabaseFile', name);
+  }
+
   /** What the app asked of the device since its launch; see createFakeDevice.js. */
   getRecords() {
     return this.page.evaluate(() => window.phoneControls.records);

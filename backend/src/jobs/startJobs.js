@@ -19,7 +19,8 @@ import {
 } from './jobQueue.js';
 import {runWorkers} from './workers.js';
 
-const SWEEP_INTERVAL_MS = 60 * 1000;
+/** Bounds how long orders wait after the instance that forwards them fails. */
+const SWEEP_INTERVAL_MS = 10 * 1000;
 /** One listening connection per task, and two for the queue's short queries. */
 const QUEUE_POOL_SIZE = 4;
 

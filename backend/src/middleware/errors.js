@@ -20,7 +20,10 @@ export function toApiError(error, logger) {
     return error;
   }
   if (error.status === 413) {
-    return new ApiError('PAYLOAD_TOO_LARGE', 'The request body exceeds 1 MB.');
+    return new ApiError(
+      'PAYLOAD_TOO_LARGE',
+      `The request body exceeds ${error.limit} bytes.`,
+    );
   }
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(

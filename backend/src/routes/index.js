@@ -1,4 +1,4 @@
-import {Router} from 'express';
+import {json, Router} from 'express';
 import {requireCurrentEpoch, requireUser} from '../middleware/access.js';
 import {accountingRouter} from './accountingRoutes.js';
 import {accountRouter} from './accountRoutes.js';
@@ -9,7 +9,8 @@ import {salesRouter} from './salesRoutes.js';
 export const apiRouter = Router();
 
 apiRouter.use(publicRouter);
-apiRouter.use(requireUser, requireCurrentEpoch);
+// Parsed JSON can take 20 times its size, so it must not wait for the session query.
+apiRouter.use(requireUser, requireCurrentEpoch, json({limit: '1mb'}));
 apiRouter.use(accountingRouter);
 apiRouter.use(salesRouter);
 apiRouter.use(accountRouter);

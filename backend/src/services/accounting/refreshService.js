@@ -12,8 +12,8 @@ import {createRun, reportFailure} from './accountingRun.js';
 import {importCatalog} from './catalogImport.js';
 import {resumeForwarding} from './forwardingService.js';
 
-/** The sweep runs each minute, so it finds the refresh due at the fifth. */
-const REFRESH_DELAY_MS = 4.5 * 60 * 1000;
+/** The sweep runs every 10 s, so it starts the refresh within five minutes. */
+const REFRESH_DELAY_MS = (5 * 60 - 10) * 1000;
 
 /** Checks the connection and returns accounting's currency code, or null. */
 export async function fetchCurrency(connector) {
