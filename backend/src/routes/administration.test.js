@@ -112,6 +112,14 @@ describe('users', () => {
     );
   });
 
+  test('a null field stays as it is', async () => {
+    const changes = {name: 'Rita', role: null, isAdmin: null, active: null};
+
+    const {body} = await patchUser(company.rep, changes);
+
+    expect(body).toMatchObject({name: 'Rita', role: 'rep', active: true});
+  });
+
   test('an empty change returns the user', async () => {
     const {body} = await patchUser(company.rep, {});
 
@@ -163,6 +171,28 @@ describe('company', () => {
       code: 'INVOICE_NUMBER_TOO_LOW',
       details: {minimum: 16},
     });
+  });
+
+  test('a null name, prefix, counter or currency stays as it is', async () => {
+    const {body} = await patchCompany({
+      name: null,
+      invoicePrefix: null,
+      nextInvoiceNo: null,
+      currency: null,
+    });
+
+    expect(body).toMatchObject({
+      name: company.name,
+      invoicePrefix: 'INV-',
+      nextInvoiceNo: 1,
+      currency: 'USD',
+    });
+  });
+
+  test('a null tax ID clears it', async () => {
+    await patchCompany({taxId: 'GB123'}).expect(200);
+
+    expect((await patchCompany({taxId: null})).body.taxId).toBe('');
   });
 
   test('an empty change returns the company', async () => {

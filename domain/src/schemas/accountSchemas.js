@@ -16,6 +16,21 @@ const currentPasswordSchema = z
 
 const roleSchema = z.enum(['rep', 'supervisor']);
 
+/** Every field is optional. Null changes nothing, unless the field takes null. */
+function createChangeSchema(shape) {
+  const fields = Object.entries(shape).map(([name, schema]) => [
+    name,
+    schema.safeParse(null).success ? schema.optional() : schema.nullish(),
+  ]);
+  return z
+    .object(Object.fromEntries(fields))
+    .transform(changes =>
+      Object.fromEntries(
+        Object.entries(changes).filter(([, value]) => value !== null),
+      ),
+    );
+}
+
 /** The body of `POST /auth/login`. */
 export const loginSchema = z.object({
   email: emailSchema,
@@ -43,14 +58,12 @@ export const newUserSchema = z.object({
 });
 
 /** The body of `PATCH /users/:id`. */
-export const userChangeSchema = z
-  .object({
-    name: requiredTextSchema,
-    role: roleSchema,
-    isAdmin: z.boolean(),
-    active: z.boolean(),
-  })
-  .partial();
+export const userChangeSchema = createChangeSchema({
+  name: requiredTextSchema,
+  role: roleSchema,
+  isAdmin: z.boolean(),
+  active: z.boolean(),
+});
 
 const clearableTextSchema = textSchema.nullable().transform(text => text ?? '');
 
@@ -65,4 +78,4 @@ export const companySchema = z.object({
 });
 
 /** The body of `PATCH /company`. */
-export const companyChangeSchema = companySchema.partial();
+export const companyChangeSchema = createChangeSchema(companySchema.shape);
