@@ -1,9 +1,11 @@
 import {
+  createIntegerSchema,
   DECIMAL_UPPER_BOUND,
   getClientSearchText,
   getProductSearchText,
   getValidationProblems,
   idSchema,
+  makeOptional,
   MONEY_UPPER_BOUND,
   optionalTextSchema,
   QUANTITY_SCALE,
@@ -16,7 +18,9 @@ import {z} from 'zod';
 
 /** An index entry in PostgreSQL holds about 2,700 bytes. */
 const MAX_EXTERNAL_ID_LENGTH = 255;
-const DECIMAL_PATTERN = /^-?\d{1,30}(\.\d{1,30})?(e[+-]?\d{1,2})?$/i;
+const DECIMAL_PATTERN = /^-?(\d{1,30}\.?|\d{0,30}\.\d{1,30})(e[+-]?\d{1,2})?$/i;
+/** "1,500" is 1.5 in one locale and 1500 in another. */
+const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 
 /** Accounting systems send numbers and numeric strings interchangeably. */
 function acceptNumber(schema) {
@@ -26,20 +30,38 @@ function acceptNumber(schema) {
   );
 }
 
+/** Removes a plus sign and spaces between thousands, and replaces a comma. */
+function normalizeDecimal(text) {
+  return text.replace(/^\+|\s(?=\d{3})/g, '').replace(',', '.');
+}
+
 /** Extra decimals are rounded by `format`, unlike those that a user types. */
 function createDecimalSchema(format, upperBound) {
   return acceptNumber(
     z
       .string('invalidNumber')
+      .trim()
+      .refine(text => !AMBIGUOUS_COMMA_PATTERN.test(text), 'invalidNumber')
+      .overwrite(normalizeDecimal)
       .regex(DECIMAL_PATTERN, 'invalidNumber')
       .transform(format)
       .refine(text => Math.abs(text) < upperBound, 'numberTooLarge'),
   );
 }
 
-export const externalIdSchema = acceptNumber(
-  requiredTextSchema.max(MAX_EXTERNAL_ID_LENGTH),
+/**
+ * An id goes back to accounting as it came, padding included. A number that is
+ * no safe integer has lost digits in parsing.
+ */
+export const externalIdSchema = z.preprocess(
+  value => (Number.isSafeInteger(value) ? String(value) : value),
+  z
+    .string('invalid')
+    .regex(/\S/, 'required')
+    .max(MAX_EXTERNAL_ID_LENGTH)
+    .refine(id => id.isWellFormed() && !id.includes('\0'), 'invalidCharacter'),
 );
+
 export const externalMoneySchema = createDecimalSchema(
   toMoney,
   Number(MONEY_UPPER_BOUND),
@@ -61,11 +83,9 @@ const productRowSchema = z
     ),
     balance: createDecimalSchema(toQuantity, Number(DECIMAL_UPPER_BOUND)),
     barcode: nullableTextSchema,
-    qtyDecimals: z
-      .int('invalidInteger')
-      .min(0, 'negative')
-      .nullish()
-      .transform(count => Math.min(count ?? QUANTITY_SCALE, QUANTITY_SCALE)),
+    qtyDecimals: makeOptional(createIntegerSchema(0)).transform(count =>
+      Math.min(count ?? QUANTITY_SCALE, QUANTITY_SCALE),
+    ),
   })
   .transform(row => ({...row, searchText: getProductSearchText(row)}));
 

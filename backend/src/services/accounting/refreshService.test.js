@@ -153,7 +153,7 @@ describe('invalid rows', () => {
     expect(skippedRows[0]).toEqual({
       externalId: 'A',
       name: 'Product 1',
-      reason: 'price must be a decimal string',
+      reason: 'price must be a decimal string such as 1500.25',
     });
     expect(await company.getRows('products')).toHaveLength(4);
   });
