@@ -1,5 +1,6 @@
 import {parseArgs} from 'node:util';
 import {runCommand} from '../../backend/src/commands/runCommand.js';
+import {waitForStopSignal} from '../../backend/src/commands/waitForStopSignal.js';
 import {StartupError} from '../../backend/src/utils/StartupError.js';
 
 /** `options` is in the format of `util.parseArgs`. */
@@ -21,10 +22,7 @@ export function runLauncher(startServices) {
   return runCommand(async () => {
     try {
       await startServices(cleanup => cleanupFunctions.unshift(cleanup));
-      // The listeners stay, because npm repeats the terminal's signal.
-      await new Promise(resolve => {
-        process.on('SIGINT', resolve).on('SIGTERM', resolve);
-      });
+      await waitForStopSignal();
     } finally {
       for (const cleanup of cleanupFunctions) {
         await cleanup();

@@ -7,8 +7,11 @@ import {
   createTestDatabase,
   createTestEnvironment,
   pullAll,
+  waitForBlockedQuery,
+  waitUntil,
 } from '../../../dev/testing/index.js';
 import {setUpServerFixture} from '../../../dev/testing/serverFixture.js';
+import {withCompanyLock} from '../models/revisionModel.js';
 
 const {server, company} = setUpServerFixture();
 const SERVER_SCRIPT = 'backend/src/server.js';
@@ -129,27 +132,50 @@ describe('invitation:create', () => {
 });
 
 describe('start', () => {
-  test('serves, then exits with 0 on SIGTERM', async () => {
-    const env = {
-      ...createTestEnvironment(server.config.databaseUrl),
-      LOG_LEVEL: 'info',
-    };
-    const child = spawn(process.execPath, [SERVER_SCRIPT], {env});
-    const exit = once(child, 'exit');
+  describe('on SIGTERM', () => {
+    let child;
+    let exit;
+    let url;
 
-    try {
-      const [firstLine] = await once(
-        createInterface({input: child.stdout}),
-        'line',
-      );
-      await createApiClient(JSON.parse(firstLine).url)
-        .get('/health')
-        .expect(200);
-    } finally {
+    beforeEach(async () => {
+      const env = {
+        ...createTestEnvironment(server.config.databaseUrl),
+        LOG_LEVEL: 'info',
+      };
+      child = spawn(process.execPath, [SERVER_SCRIPT], {env});
+      exit = once(child, 'exit');
+      const [line] = await once(createInterface({input: child.stdout}), 'line');
+      url = JSON.parse(line).url;
+    });
+    afterEach(() => child.kill('SIGKILL'));
+
+    test('exits with 0', async () => {
+      await createApiClient(url).get('/health').expect(200);
+
       child.kill('SIGTERM');
-    }
 
-    expect(await exit).toEqual([0, null]);
+      expect(await exit).toEqual([0, null]);
+    });
+
+    test('finishes a request although npm repeats the signal', async () => {
+      const api = createApiClient(url, company.rep.token);
+      let response;
+
+      await withCompanyLock(server.database, company.id, async () => {
+        response = api.get('/sync').catch(error => error);
+        await waitForBlockedQuery(server);
+        child.kill('SIGTERM');
+        await waitUntil(() =>
+          api.get('/health').then(
+            () => false,
+            () => true,
+          ),
+        );
+        child.kill('SIGTERM');
+      });
+
+      expect((await response).status).toBe(200);
+    });
   });
 
   test('prints one line, without the password, when PostgreSQL does not answer', async () => {
