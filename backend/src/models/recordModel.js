@@ -25,6 +25,10 @@ export function findRecordByKey(database, table, companyId, key) {
     .first();
 }
 
+export function listRouteKeys(database, repId) {
+  return database('routes').where({repId}).select('id', 'date');
+}
+
 /** The columns that make an order or a client due for forwarding at once. */
 export function getAttemptReset(transaction) {
   return {failureCount: 0, nextAttemptAt: transaction.fn.now()};

@@ -1,4 +1,4 @@
-import {createId} from '@routebook/domain';
+import {createId, deriveRouteId} from '@routebook/domain';
 import {getOutcome, pullAll} from '../../../dev/testing/index.js';
 import {setUpServerFixture} from '../../../dev/testing/serverFixture.js';
 
@@ -163,6 +163,15 @@ describe('check-ins', () => {
       {id: route.stops[1].id, status: 'planned'},
       {id: route.stops[0].id, status: 'visited'},
     ]);
+  });
+
+  test('find a route by its derived id when it is stored under another', async () => {
+    const route = await createRoute(0);
+    const id = deriveRouteId(route.repId, route.date);
+
+    const {body} = await postCheckIn({id}, route.stops[0]);
+
+    expect(body).toMatchObject({id: route.id, stops: [{status: 'visited'}]});
   });
 
   test('at the same time all count', async () => {

@@ -1,6 +1,15 @@
-import {applyCheckIn, createId, mergeRouteStops} from '@routebook/domain';
+import {
+  applyCheckIn,
+  createId,
+  deriveRouteId,
+  mergeRouteStops,
+} from '@routebook/domain';
 import {publishEvent} from '../models/eventModel.js';
-import {insertRecord} from '../models/recordModel.js';
+import {
+  findRecord,
+  insertRecord,
+  listRouteKeys,
+} from '../models/recordModel.js';
 import {
   getEditStamp,
   updateSyncedRow,
@@ -68,12 +77,26 @@ export function saveRoute({database}, user, id, {repId, date, stops}) {
   });
 }
 
+/**
+ * A phone that planned its own route offline names it by the derived id, while
+ * another caller may have stored that rep and date under any id.
+ */
+async function getCheckInRoute(transaction, {companyId, id: repId}, routeId) {
+  const route = await findRecord(transaction, 'routes', companyId, routeId);
+  if (route) {
+    return route;
+  }
+  const keys = await listRouteKeys(transaction, repId);
+  const key = keys.find(({date}) => deriveRouteId(repId, date) === routeId);
+  return getRecord(transaction, 'routes', companyId, key?.id ?? routeId);
+}
+
 /** Records a visit or a skip, and returns the whole route. */
 export function saveCheckIn({database}, user, checkIn) {
   const {companyId} = user;
   const {routeId, clientId} = checkIn;
   return withCompanyLock(database, companyId, async transaction => {
-    const route = await getRecord(transaction, 'routes', companyId, routeId);
+    const route = await getCheckInRoute(transaction, user, routeId);
     if (route.repId !== user.id) {
       throw new ApiError('FORBIDDEN', `Route ${routeId} is another rep's.`);
     }
