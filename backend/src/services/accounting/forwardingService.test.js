@@ -5,6 +5,7 @@ import {
   waitUntil,
 } from '../../../../dev/testing/index.js';
 import {sweepCompanies} from '../../jobs/startJobs.js';
+import {updateCompany} from '../../models/companyModel.js';
 
 let server;
 let company;
@@ -28,6 +29,14 @@ function waitForOutage(outageCount) {
   return waitUntil(() =>
     server.database('companies').where({id: company.id, outageCount}).first(),
   );
+}
+
+async function runPeriodicRefresh() {
+  await updateCompany(server.database, company.id, {
+    nextRefreshAt: new Date(0),
+  });
+  await sweepCompanies(server);
+  await company.waitForRefresh();
 }
 
 describe('backoff', () => {
@@ -55,10 +64,9 @@ describe('backoff', () => {
       delays.push(
         getMinutesUntil((await waitForOutage(outageCount)).outageRetryAt),
       );
-      await server
-        .database('companies')
-        .where({id: company.id})
-        .update({outageRetryAt: new Date(0)});
+      await updateCompany(server.database, company.id, {
+        outageRetryAt: new Date(0),
+      });
       await sweepCompanies(server);
     }
 
@@ -120,13 +128,23 @@ describe('an outage', () => {
     await waitForOutage(1);
 
     accounting.configure({interceptRequest: null});
-    await server
-      .database('companies')
-      .where({id: company.id})
-      .update({nextRefreshAt: new Date(0)});
-    await sweepCompanies(server);
+    await runPeriodicRefresh();
 
     await company.waitForOrder(order, {status: 'accepted'});
     expect((await company.getRecord()).accounting.status).toBe('connected');
   });
+});
+
+test('a failure is no longer shown once a refresh has linked its client', async () => {
+  accounting.configure({
+    decideClient: () => ({behavior: 'timeoutAfterStoring'}),
+  });
+  await company.saveClient();
+  await waitUntil(
+    async () => (await company.getCompanyRow()).forwardingFailure,
+  );
+
+  await runPeriodicRefresh();
+
+  expect((await company.getRecord()).accounting.status).toBe('connected');
 });

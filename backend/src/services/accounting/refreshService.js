@@ -4,6 +4,7 @@ import {beginRefresh} from '../../models/catalogModel.js';
 import {updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {
+  findNextForwardingTime,
   getTimeAfter,
   makeWaitingWorkDue,
 } from '../../models/forwardingModel.js';
@@ -58,9 +59,12 @@ export async function refreshCompany(context, companyId) {
         return;
       }
       const isOutageOver = company.outageCount > 0 && !changes.refreshFailure;
+      // Without waiting work, no forwarding run will come to clear its failure.
+      const isFailureOver =
+        isOutageOver || !(await findNextForwardingTime(transaction, companyId));
       await updateCompany(transaction, companyId, {
         ...changes,
-        ...(isOutageOver && {forwardingFailure: null, outageCount: 0}),
+        ...(isFailureOver && {forwardingFailure: null, outageCount: 0}),
         nextRefreshAt: getTimeAfter(transaction, REFRESH_DELAY_MS),
       });
       if (isOutageOver) {
