@@ -18,13 +18,22 @@ const CLIENT_LAYERS = [
   'services',
   'repositories',
 ];
-const BACKEND_LAYERS = ['routes', 'controllers', 'services', 'models'];
+const BACKEND_LAYERS = [
+  'routes',
+  ['controllers', 'commands', 'jobs', 'realtime'],
+  'middleware',
+  'services',
+  ['models', 'accounting'],
+  ['config', 'utils'],
+];
 
 function createLayerZones(sourceDirectory, layers) {
-  const directories = layers.map(layer => `${sourceDirectory}/${layer}`);
+  const directories = layers.map(layer =>
+    [layer].flat().map(name => `${sourceDirectory}/${name}`),
+  );
   return directories.slice(1).map((target, index) => ({
     target,
-    from: directories.slice(0, index + 1),
+    from: directories.slice(0, index + 1).flat(),
   }));
 }
 
@@ -39,13 +48,23 @@ const IMPORT_ZONES = [
   },
   {target: 'client/src/screens', from: 'client/src/repositories'},
   {
+    target: ['models', 'services', 'repositories'].map(
+      name => `client/src/${name}`,
+    ),
+    from: 'client/src/components',
+  },
+  {
     target: ['client/src/!(adapters)/**', 'client/src/*.jsx'],
     from: 'client/src/adapters',
   },
+  {target: 'backend/src/routes', from: 'backend/src/services'},
   {
-    target: 'backend/src/accounting',
-    from: BACKEND_LAYERS.map(layer => `backend/src/${layer}`),
+    target: ['routes', 'controllers', 'accounting'].map(
+      name => `backend/src/${name}`,
+    ),
+    from: 'backend/src/models',
   },
+  {target: 'backend/src/models', from: 'backend/src/accounting'},
   {target: 'domain', from: ['backend', 'client']},
   {target: 'client', from: 'backend'},
   {target: 'backend', from: 'client'},
@@ -107,6 +126,11 @@ module.exports = [
       'import/no-restricted-paths': [
         'error',
         {basePath: __dirname, zones: IMPORT_ZONES},
+      ],
+      // The zones do not see a workspace that is imported by its package name.
+      'no-restricted-imports': [
+        'error',
+        {patterns: ['@routebook/*', '!@routebook/domain']},
       ],
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
       'react/react-in-jsx-scope': 'off',

@@ -3,6 +3,12 @@ import {getConnectionOptions} from '../config/database.js';
 import {findCompanyIdsDueForRefresh} from '../models/catalogModel.js';
 import {findCompanyIdsDueForForwarding} from '../models/forwardingModel.js';
 import {
+  enqueueForwarding,
+  enqueueRefresh,
+  FORWARD_TASK,
+  REFRESH_TASK,
+} from '../models/jobModel.js';
+import {
   forwardCompany,
   scheduleNextForwarding,
 } from '../services/accounting/forwardingService.js';
@@ -11,12 +17,6 @@ import {
   scheduleNextRefresh,
 } from '../services/accounting/refreshService.js';
 import {createAdvisoryLocks} from './advisoryLocks.js';
-import {
-  enqueueForwarding,
-  enqueueRefresh,
-  FORWARD_TASK,
-  REFRESH_TASK,
-} from './jobQueue.js';
 import {runWorkers} from './workers.js';
 
 /** Bounds how long orders wait after the instance that forwards them fails. */

@@ -1,5 +1,5 @@
-import {buildForwardingCall} from '../jobs/jobQueue.js';
 import {buildEventCall} from './eventModel.js';
+import {buildForwardingCall} from './jobModel.js';
 
 const UNIQUE_VIOLATION = '23505';
 

@@ -3,8 +3,8 @@ import {
   getEditableClientFields,
   isOwnedByAccounting,
 } from '@routebook/domain';
-import {enqueueForwarding} from '../jobs/jobQueue.js';
 import {publishEvent} from '../models/eventModel.js';
+import {enqueueForwarding} from '../models/jobModel.js';
 import {
   findRecord,
   getAttemptReset,

@@ -1,6 +1,6 @@
 import {canTransition, hasSameOrderContent} from '@routebook/domain';
-import {enqueueForwarding} from '../jobs/jobQueue.js';
 import {publishEvent} from '../models/eventModel.js';
+import {enqueueForwarding} from '../models/jobModel.js';
 import {
   findUploadReferences,
   insertNumberedOrder,

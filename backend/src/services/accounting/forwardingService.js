@@ -1,5 +1,4 @@
 import {getRetryDelayMs} from '@routebook/domain';
-import {enqueueForwarding} from '../../jobs/jobQueue.js';
 import {findCompany, updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {
@@ -9,6 +8,7 @@ import {
   getTimeAfter,
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
+import {enqueueForwarding} from '../../models/jobModel.js';
 import {findRecord} from '../../models/recordModel.js';
 import {withCompanyLock} from '../../models/revisionModel.js';
 import {createRun, reportFailure} from './accountingRun.js';

@@ -1,5 +1,4 @@
 import {currencySchema} from '@routebook/domain';
-import {enqueueRefresh} from '../../jobs/jobQueue.js';
 import {beginRefresh} from '../../models/catalogModel.js';
 import {updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
@@ -8,6 +7,7 @@ import {
   getTimeAfter,
   makeWaitingWorkDue,
 } from '../../models/forwardingModel.js';
+import {enqueueRefresh} from '../../models/jobModel.js';
 import {withCompanyLock} from '../../models/revisionModel.js';
 import {createRun, reportFailure} from './accountingRun.js';
 import {importCatalog} from './catalogImport.js';

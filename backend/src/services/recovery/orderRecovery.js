@@ -5,9 +5,9 @@
  * its sender's phone or a resend releases it.
  */
 import {calculateOrderTotals, formatInvoiceNumber} from '@routebook/domain';
-import {enqueueForwarding} from '../../jobs/jobQueue.js';
 import {updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
+import {enqueueForwarding} from '../../models/jobModel.js';
 import {findRecord, insertRecord} from '../../models/recordModel.js';
 import {isInvoiceNumberUsed} from '../../models/restoreModel.js';
 import {hasChanges} from '../../utils/hasChanges.js';

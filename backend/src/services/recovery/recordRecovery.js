@@ -8,9 +8,9 @@ import {
   getClientSearchText,
   mergeRouteStops,
 } from '@routebook/domain';
-import {enqueueForwarding} from '../../jobs/jobQueue.js';
 import {findClientByExternalId} from '../../models/catalogModel.js';
 import {publishEvent} from '../../models/eventModel.js';
+import {enqueueForwarding} from '../../models/jobModel.js';
 import {findRecord, insertRecord} from '../../models/recordModel.js';
 import {updateSyncedRow} from '../../models/revisionModel.js';
 import {hasChanges} from '../../utils/hasChanges.js';
