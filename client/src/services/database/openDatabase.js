@@ -35,7 +35,8 @@ export async function openDatabase(adapter, name, migrations = MIGRATIONS) {
     await migrateDatabase(database, migrations);
     return database;
   } catch (error) {
-    await database?.close();
+    // Closing a damaged file can fail too, and must not hide the cause.
+    await database?.close().catch(() => {});
     if (error instanceof AppError) {
       throw error;
     }
