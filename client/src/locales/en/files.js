@@ -191,6 +191,8 @@ export const files = {
       'The workbook is damaged or has a password. Save it again as XLSX or CSV.',
     unbalancedQuote:
       'Row {{rowNumber}} has a stray quotation mark. Fix it, or save the file as XLSX.',
+    exportTooLarge:
+      'A sheet holds at most {{limit}} rows. Export a shorter period.',
     nothingToExport: 'There is nothing to export yet.',
     notBackup:
       'This isn’t a Routebook backup. Look for a file whose name starts with “Routebook-backup”.',

@@ -198,6 +198,8 @@ export const files = {
       'Книга повреждена или защищена паролем. Сохраните её заново в XLSX или CSV.',
     unbalancedQuote:
       'В строке {{rowNumber}} лишняя кавычка. Исправьте её или сохраните файл в XLSX.',
+    exportTooLarge:
+      'На листе помещается не больше {{limit}} строк. Выберите период короче.',
     nothingToExport: 'Пока нечего выгружать.',
     notBackup:
       'Это не копия Routebook. Ищите файл, имя которого начинается с «Routebook-backup».',

@@ -5,6 +5,7 @@ import crc32 from 'crc-32';
 import {Gzip, gunzipSync} from 'fflate';
 import {z} from 'zod';
 import {MIGRATIONS} from '../database/migrations';
+import {concatBytes} from '../files/concatBytes';
 import {FileError, toFileError} from '../files/FileError';
 import {hasSignature} from '../files/signature';
 
@@ -59,18 +60,6 @@ export function createBackupWriter({createdAt, company}) {
       return concatBytes(chunks);
     },
   };
-}
-
-function concatBytes(chunks) {
-  const bytes = new Uint8Array(
-    chunks.reduce((length, chunk) => length + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** fflate does not verify the trailer, and allocates the length that it states. */

@@ -1,10 +1,11 @@
 import {getTodayKey} from '@routebook/domain';
 import {i18n} from '../../locales';
-import {listAllPages} from '../../repositories/listAllPages';
+import {listAllPages, readAllPages} from '../../repositories/listAllPages';
 import {orderRepository} from '../../repositories/orderRepository';
 import {productRepository} from '../../repositories/productRepository';
 import {FileError} from '../files/FileError';
-import {WORKBOOK_MIME_TYPE, writeWorkbook} from './writeWorkbook';
+import {WORKBOOK_MIME_TYPE} from './workbookParts';
+import {WorkbookWriter} from './WorkbookWriter';
 
 /** The cell type and the width in characters of each column. */
 const COLUMN_FORMATS = {
@@ -26,6 +27,7 @@ const COLUMN_FORMATS = {
   sum: ['money', 14],
 };
 
+const HEADER_ROW_COUNT = 1;
 const ORDER_KEYS = ['number', 'date', 'clientName', 'status'];
 const SHEET_KEYS = {
   stock: ['sku', 'name', 'group', 'unit', 'barcode', 'price', 'balance'],
@@ -33,54 +35,68 @@ const SHEET_KEYS = {
   lines: [...ORDER_KEYS, 'sku', 'name', 'unit', 'qty', 'price', 'sum'],
 };
 
-function createSheet(sheetName, records) {
-  return {
-    name: i18n.t(`files.export.sheets.${sheetName}`),
-    columns: SHEET_KEYS[sheetName].map(key => {
+function addSheet(writer, sheetName) {
+  return writer.addSheet(
+    i18n.t(`files.export.sheets.${sheetName}`),
+    SHEET_KEYS[sheetName].map(key => {
       const [type, width] = COLUMN_FORMATS[key];
       return {key, type, width, header: i18n.t(`files.fields.${key}`)};
     }),
-    records,
-  };
+  );
 }
 
 /** The file is named after its first sheet. */
-function createFile(sheets) {
-  if (sheets[0].records.length === 0) {
+async function finishFile(writer) {
+  const [{name, rowCount}] = writer.sheets;
+  if (rowCount === HEADER_ROW_COUNT) {
     throw new FileError('nothingToExport');
   }
   return {
-    fileName: `${sheets[0].name}-${getTodayKey()}.xlsx`,
+    fileName: `${name}-${getTodayKey()}.xlsx`,
     mimeType: WORKBOOK_MIME_TYPE,
-    bytes: writeWorkbook(sheets),
+    bytes: await writer.finish(),
   };
 }
 
 /** The goods that are not archived, under headers that the import knows. */
 export async function createStockFile(database) {
-  const products = await listAllPages(page =>
-    productRepository.search(database, {}, page),
+  const writer = new WorkbookWriter();
+  const sheet = addSheet(writer, 'stock');
+  await readAllPages(
+    page => productRepository.search(database, {}, page),
+    products => writer.addRows(sheet, products),
   );
-  return createFile([createSheet('stock', products)]);
+  return finishFile(writer);
 }
 
-/** The numbered orders of `period` (`{startDate, endDate}`), oldest first. */
-export async function createOrdersFile(database, period) {
-  const storedOrders = await listAllPages(page =>
-    orderRepository.search(database, period, page),
+/** The numbered orders of `date`, oldest first. */
+async function listNumberedOrders(database, date) {
+  const orders = await listAllPages(page =>
+    orderRepository.search(database, {startDate: date, endDate: date}, page),
   );
-  const orders = storedOrders
-    .filter(order => order.number)
-    .reverse()
-    .map(order => ({
+  return orders.filter(order => order.number).reverse();
+}
+
+function listLineRecords({number, date, clientName, status, lines}) {
+  return lines.map(line => ({number, date, clientName, status, ...line}));
+}
+
+/**
+ * The numbered orders of `period` (`{startDate, endDate}`), oldest first. Only
+ * one day's orders are in memory at a time.
+ */
+export async function createOrdersFile(database, period) {
+  const writer = new WorkbookWriter();
+  const orderSheet = addSheet(writer, 'orders');
+  const lineSheet = addSheet(writer, 'lines');
+  const countsByDate = await orderRepository.countByDate(database, period);
+  for (const date of Object.keys(countsByDate).sort()) {
+    const orders = (await listNumberedOrders(database, date)).map(order => ({
       ...order,
       status: i18n.t(`files.export.statuses.${order.status}`),
     }));
-  const lines = orders.flatMap(order =>
-    order.lines.map(line => ({...order, ...line})),
-  );
-  return createFile([
-    createSheet('orders', orders),
-    createSheet('lines', lines),
-  ]);
+    writer.addRows(orderSheet, orders);
+    writer.addRows(lineSheet, orders.flatMap(listLineRecords));
+  }
+  return finishFile(writer);
 }
