@@ -20,6 +20,10 @@ const table = defineTable({
   booleanColumns: ['archived'],
 });
 
+/** Covers every filter of the goods list, in name order. */
+export const CREATE_SEARCH_INDEX_SQL = `CREATE INDEX IF NOT EXISTS productsBySearchText
+  ON products (archived, searchText, "group", balance)`;
+
 /** The cast only tests the sign; balances are added as decimals in code. */
 const IS_IN_STOCK = 'CAST(balance AS REAL) > 0';
 
@@ -88,6 +92,15 @@ export const productRepository = {
 
   setArchived(connection, id, archived) {
     return table.update(connection, id, {archived});
+  },
+
+  createSearchIndex(connection) {
+    return connection.execute(CREATE_SEARCH_INDEX_SQL);
+  },
+
+  /** Every query still gives the same result, only slower. */
+  dropSearchIndex(connection) {
+    return connection.execute('DROP INDEX IF EXISTS productsBySearchText');
   },
 
   removeSynced(connection) {

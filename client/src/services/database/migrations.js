@@ -1,3 +1,5 @@
+import {CREATE_SEARCH_INDEX_SQL} from '../../repositories/productRepository';
+
 /**
  * Each migration is a list of statements; the schema version is its 1-based
  * index. The SQL must run on SQLite 3.9. Decimals are stored as text.
@@ -32,8 +34,7 @@ export const MIGRATIONS = [
       searchText TEXT NOT NULL,
       updatedAt TEXT
     )`,
-    // Covers every filter of the goods list, in name order.
-    'CREATE INDEX productsBySearchText ON products (archived, searchText, "group", balance)',
+    CREATE_SEARCH_INDEX_SQL,
 
     `CREATE TABLE stockMoves (
       id TEXT PRIMARY KEY,

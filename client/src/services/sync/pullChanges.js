@@ -83,6 +83,20 @@ async function getNextCompany(transaction, {company, hasMore}) {
   };
 }
 
+/**
+ * A full pull builds the search index once, with the catalog's last page. Kept
+ * up to date, it would be rewritten almost whole by every page.
+ */
+async function savePulledProducts(transaction, products, state, nextState) {
+  if (!nextState.isCatalogLoaded) {
+    await productRepository.dropSearchIndex(transaction);
+  }
+  await productRepository.saveAll(transaction, products);
+  if (!state.isCatalogLoaded && nextState.isCatalogLoaded) {
+    await productRepository.createSearchIndex(transaction);
+  }
+}
+
 /** Stores one `page` of `GET /sync` together with its cursor. */
 export async function applySyncPage(transaction, page) {
   let pullState = await getPullState(transaction);
@@ -98,7 +112,13 @@ export async function applySyncPage(transaction, page) {
   }
   const entries = await outboxRepository.listAll(transaction);
   await userRepository.saveAll(transaction, page.users);
-  await productRepository.saveAll(transaction, page.products);
+  const nextPullState = getNextPullState(pullState, page);
+  await savePulledProducts(
+    transaction,
+    page.products,
+    pullState,
+    nextPullState,
+  );
   for (const name of ['clients', 'plans', 'routes']) {
     await saveServerRecords(
       transaction,
@@ -121,7 +141,7 @@ export async function applySyncPage(transaction, page) {
   await metadataRepository.set(transaction, {
     company: await getNextCompany(transaction, page),
     user: page.user,
-    pullState: getNextPullState(pullState, page),
+    pullState: nextPullState,
   });
 }
 

@@ -5,6 +5,7 @@ import {
   isOrderUpload,
   setUpConnectedPhone,
 } from '../../../../dev/testing/phoneFixture';
+import {openTestPhone} from '../../../../dev/testing/testPhone';
 
 const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 
@@ -99,6 +100,21 @@ describe('a first sync that is interrupted after one page', () => {
 
     expect(syncStore.isCatalogLoaded).toBe(false);
     expect(companyStore.company.catalogRefreshedAt).toBeNull();
+  });
+
+  test('ends with the indexes of a new database', async () => {
+    const listIndexes = ({session}) =>
+      session.database.execute(
+        "SELECT name, sql FROM sqlite_master WHERE type = 'index' ORDER BY name",
+      );
+    const freePhone = await openTestPhone();
+    const phone = await interruptFirstSync();
+
+    phone.interceptRequest = null;
+    await phone.sync();
+
+    expect(await listIndexes(phone)).toEqual(await listIndexes(freePhone));
+    await freePhone.stop();
   });
 
   test('resumes after a restart and receives each row once', async () => {
