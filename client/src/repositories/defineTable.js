@@ -1,7 +1,7 @@
 /** The phone's SQLite binds at most this many variables in one statement. */
 const MAX_VARIABLE_COUNT = 999;
 
-function splitIntoChunks(items, chunkSize) {
+export function splitIntoChunks(items, chunkSize) {
   const chunks = [];
   for (let start = 0; start < items.length; start += chunkSize) {
     chunks.push(items.slice(start, start + chunkSize));

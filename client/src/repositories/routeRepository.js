@@ -1,5 +1,7 @@
 import {createRevisionCondition, HAS_NO_OUTBOX_ENTRY} from './conditions';
-import {defineTable} from './defineTable';
+import {defineTable, splitIntoChunks} from './defineTable';
+
+const ROUTES_PER_DELETE = 100;
 
 const routeTable = defineTable({
   name: 'routes',
@@ -56,11 +58,12 @@ export const routeRepository = {
 
   /** Saves `routes` whole: their previous stops are replaced. */
   async saveAll(connection, routes) {
-    for (const {date, repId} of routes) {
-      await stopTable.remove(connection, 'WHERE date = ? AND repId = ?', [
-        date,
-        repId,
-      ]);
+    for (const chunk of splitIntoChunks(routes, ROUTES_PER_DELETE)) {
+      await stopTable.remove(
+        connection,
+        `WHERE ${chunk.map(() => '(date = ? AND repId = ?)').join(' OR ')}`,
+        chunk.flatMap(({date, repId}) => [date, repId]),
+      );
     }
     await routeTable.saveAll(connection, routes);
     await stopTable.saveAll(
