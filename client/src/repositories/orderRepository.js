@@ -62,7 +62,8 @@ function createTermCondition(term) {
 
 function buildFilter({query, status, clientId, repId, startDate, endDate}) {
   return buildWhere([
-    status && ['status = ?', status],
+    // The unary plus keeps SQLite on the client's index, not the status index.
+    status && [clientId ? '+status = ?' : 'status = ?', status],
     clientId && ['clientId = ?', clientId],
     repId && ['repId = ?', repId],
     startDate && ['date >= ?', startDate],

@@ -8,6 +8,7 @@ import {
   sendOrder,
 } from '../../services/orders/orderActions';
 import {
+  countLoadedDays,
   findOrderDetails,
   listUsualProducts,
 } from '../../services/orders/orderQueries';
@@ -35,8 +36,8 @@ export class SalesOrderStore {
     return orderRepository.findById(this.database, id);
   }
 
-  countOrdersByDate(filter) {
-    return orderRepository.countByDate(this.database, filter);
+  countLoadedDays(filter, orders) {
+    return countLoadedDays(this.database, filter, orders);
   }
 
   findOrderDetails(id) {

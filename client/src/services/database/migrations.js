@@ -97,7 +97,8 @@ export const MIGRATIONS = [
     )`,
     // Covers the filters of the order list and the sales totals.
     'CREATE INDEX ordersByDate ON orders (date, createdAt, repId, status, totalCents, clientId, searchText)',
-    'CREATE INDEX ordersByStatus ON orders (status, date, createdAt, repId)',
+    // Covers the status counts, with or without a search.
+    'CREATE INDEX ordersByStatus ON orders (status, date, createdAt, repId, clientId, searchText)',
     'CREATE INDEX ordersByClient ON orders (clientId, date, createdAt)',
     'CREATE INDEX unsettledOrders ON orders (id) WHERE isModified = 1 OR cancelRequested = 1',
 

@@ -23,6 +23,27 @@ export async function findOrderDetails(database, orderId) {
   return {order, client, rep, notice};
 }
 
+/**
+ * Returns `{[date]: count}` for the days of `orders`, which are the first rows
+ * that match `filter`. Only their last day can have more rows than are loaded.
+ */
+export async function countLoadedDays(database, filter, orders) {
+  if (orders.length === 0) {
+    return {};
+  }
+  const counts = {};
+  for (const {date} of orders) {
+    counts[date] = (counts[date] ?? 0) + 1;
+  }
+  const lastDate = orders[orders.length - 1].date;
+  const lastDayCounts = await orderRepository.countByDate(database, {
+    ...filter,
+    startDate: lastDate,
+    endDate: lastDate,
+  });
+  return {...counts, ...lastDayCounts};
+}
+
 /** Returns the products still on sale that the client buys, each with `usual`. */
 export async function listUsualProducts(database, clientId) {
   const orders = await orderRepository.listPurchases(

@@ -35,12 +35,10 @@ function createFilter({clientId, status, repId, from, to} = {}) {
 /** Returns `{[date]: count}` for the days that the loaded `orders` reach. */
 function useDayCounts(filter, orders) {
   const {salesOrderStore} = useStores();
-  const startDate = orders[orders.length - 1]?.date;
   const {data: counts = {}} = useLiveQuery(
     useCallback(
-      async () =>
-        startDate && salesOrderStore.countOrdersByDate({...filter, startDate}),
-      [filter, salesOrderStore, startDate],
+      () => salesOrderStore.countLoadedDays(filter, orders),
+      [filter, orders, salesOrderStore],
     ),
   );
   return counts;
