@@ -15,12 +15,12 @@ const formatNoLabel = () => '';
  * Sizes and themes a chart of `days`, and names its first and last date.
  * `children` is a function of the props that every chart takes.
  */
-function ChartFrame({days, label, caption, children}) {
+function ChartFrame({days, label, caption, plotStyle, children}) {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
   const theme = {
-    background: colors.surface,
-    plotBackground: colors.surface,
+    background: 'transparent',
+    plotBackground: 'transparent',
     grid: colors.divider,
     axis: colors.divider,
     text: colors.text,
@@ -32,7 +32,7 @@ function ChartFrame({days, label, caption, children}) {
     <View>
       <View
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        style={styles.plot}>
+        style={[styles.plot, plotStyle]}>
         {width > 0 &&
           children({
             width,
@@ -67,13 +67,18 @@ function ChartFrame({days, label, caption, children}) {
 export function DailySalesChart({days, label, caption}) {
   const data = days.map(({date, sum}) => ({date, sum: Number(sum)}));
   return (
-    <ChartFrame days={days} label={label} caption={caption}>
+    <ChartFrame
+      days={days}
+      label={label}
+      caption={caption}
+      plotStyle={styles.barPlot}>
       {chartProps => (
         <BarChart
           {...chartProps}
           data={data}
           yKey="sum"
           barRadius={3}
+          barWidthRatio={0.9}
           yTickCount={3}
           showXAxisLabels={false}
           showYAxisLabels={false}
@@ -134,6 +139,11 @@ export function PaceChart({series, hasTarget, label}) {
 const styles = StyleSheet.create({
   // The library pads its plot; this aligns the grid with the card's text.
   plot: {height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginRight: -14},
+  barPlot: {
+    marginTop: -SPACING.sm,
+    marginLeft: -SPACING.lg,
+    marginBottom: -SPACING.lg,
+  },
   axis: {flexDirection: 'row', gap: SPACING.sm},
   caption: {flex: 1},
 });

@@ -19,8 +19,7 @@ export const route = {
   empty: {
     today: 'No route today',
     otherDay: 'No route on this day',
-    message:
-      'Your supervisor sets routes. You can take an order from any client without one.',
+    message: 'You can still take an order from any client.',
   },
   location: {
     title: 'Add your location to this visit?',

@@ -25,7 +25,7 @@ export const today = {
   refused: {
     title_one: '{{count}} order was refused',
     title_other: '{{count}} orders were refused',
-    message: 'See why, correct and send again.',
+    message: 'Correct and send again.',
   },
   history: {
     title: 'Loading orders, routes and plans',

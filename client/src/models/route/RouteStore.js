@@ -1,3 +1,4 @@
+import {action, makeObservable, observable} from 'mobx';
 import {saveCheckIn} from '../../services/routes/routeChanges';
 import {
   listStops,
@@ -6,9 +7,17 @@ import {
 
 /** Saved routes, and what the rep does at their stops. */
 export class RouteStore {
+  /** The visit that the rep left without an order, on Home and on Route alike. */
+  leftStopId = null;
+
   constructor(session) {
     this.session = session;
     this.database = session.database;
+    makeObservable(this, {leftStopId: observable, leaveVisit: action});
+  }
+
+  leaveVisit(stop) {
+    this.leftStopId = stop.id;
   }
 
   listStops(repId, date) {

@@ -31,14 +31,27 @@ export function listWeekSales(connection, {date, repId}) {
   });
 }
 
+function listMonthSales(connection, {date, repId}) {
+  return salesRepository.listDailySales(
+    connection,
+    listMonthDates(toMonthKey(date)),
+    {
+      statuses: PURCHASE_STATUSES,
+      repId,
+    },
+  );
+}
+
 export async function getRepHome(connection, {repId, date}) {
   const month = toMonthKey(date);
   const getProgress = await readPlanProgress(connection, {month, repId});
   const weekSales = await listWeekSales(connection, {date, repId});
+  const monthSales = await listMonthSales(connection, {date, repId});
   const refusedCounts = await salesRepository.countRefusedByRep(connection);
   return {
     progress: getProgress(repId),
     weekSales,
+    monthSum: sumDecimals(monthSales.map(day => day.sum)),
     todaySum: weekSales[weekSales.length - 1].sum,
     stops: await listStops(connection, {repId, date}),
     unsentOrderCount: (await countUnsentWork(connection)).queuedOrderCount,
@@ -48,11 +61,7 @@ export async function getRepHome(connection, {repId, date}) {
 }
 
 export async function getTraderHome(connection, date) {
-  const monthSales = await salesRepository.listDailySales(
-    connection,
-    listMonthDates(toMonthKey(date)),
-    {statuses: PURCHASE_STATUSES},
-  );
+  const monthSales = await listMonthSales(connection, {date});
   return {
     monthSales,
     monthSum: sumDecimals(monthSales.map(day => day.sum)),

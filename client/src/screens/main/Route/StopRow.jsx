@@ -47,11 +47,11 @@ function StopResult({stop, currency}) {
     stop.orderCount > 0 &&
       t('route.ordered', {amount: formatMoney(stop.sum, currency)}),
   ].filter(Boolean);
-  return facts.length > 0 ? (
-    <ThemedText variant="caption" numberOfLines={3}>
-      {facts.join(' · ')}
+  return facts.map((fact, index) => (
+    <ThemedText key={index} variant="caption" numberOfLines={3}>
+      {fact}
     </ThemedText>
-  ) : null;
+  ));
 }
 
 /** A stop that opens its client. The current one shows an overdue debt. */

@@ -1,4 +1,5 @@
 import {isPlannedStop} from '@routebook/domain';
+import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -36,7 +37,7 @@ function StopGroup({stops, onMenuPress}) {
 }
 
 /** Today's stops. The current one has buttons, and every other one a menu. */
-export function TodayStopList({stops}) {
+export const TodayStopList = observer(function TodayStopList({stops}) {
   const {t} = useTranslation();
   const checkIn = useCheckIn();
   const {startOrder} = useOrderActions();
@@ -100,7 +101,7 @@ export function TodayStopList({stops}) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},

@@ -1,6 +1,6 @@
 import {findOpenVisit, isPlannedStop} from '@routebook/domain';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStores} from '../../../hooks/useStores';
 
 /**
  * Returns `{currentStop, leaveAction}`: the open visit, otherwise the first
@@ -8,18 +8,18 @@ import {useTranslation} from 'react-i18next';
  */
 export function useCurrentStop(stops) {
   const {t} = useTranslation();
-  const [leftStopId, setLeftStopId] = useState(null);
+  const {routeStore} = useStores();
   const openVisit = findOpenVisit(stops);
   const nextStop = stops.find(isPlannedStop);
 
-  if (!openVisit || openVisit.id === leftStopId) {
+  if (!openVisit || openVisit.id === routeStore.leftStopId) {
     return {currentStop: nextStop, leaveAction: null};
   }
   return {
     currentStop: openVisit,
     leaveAction: {
       label: t(nextStop ? 'route.nextStop' : 'route.finish'),
-      onPress: () => setLeftStopId(openVisit.id),
+      onPress: () => routeStore.leaveVisit(openVisit),
     },
   };
 }

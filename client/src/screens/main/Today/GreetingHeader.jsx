@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '../../../components';
 import {SPACING} from '../../../constants';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {formatDate} from '../../../utils';
 
 function getDayPart(hour) {
@@ -15,12 +16,13 @@ function getDayPart(hour) {
 export function GreetingHeader({now, userName, badge}) {
   const {t} = useTranslation();
   const greeting = t(`today.greetings.${getDayPart(now.getHours())}`);
+  const isNarrow = useIsNarrow();
   const firstName = userName?.split(' ')[0];
   return (
     <View style={styles.header}>
       <View style={styles.topLine}>
         <ThemedText variant="caption" color="secondary">
-          {formatDate(now, 'weekday')}
+          {formatDate(now, isNarrow ? 'day' : 'weekday')}
         </ThemedText>
         {badge}
       </View>

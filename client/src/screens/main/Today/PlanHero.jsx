@@ -3,10 +3,14 @@ import {HeroCard, ProgressBar, WeekBars} from '../../../components';
 import {formatDate, formatPercent, formatWholeMoney} from '../../../utils';
 
 /** The month's sales against the plan or, without one, the last days' sales. */
-export function PlanHero({date, progress, weekSales, currency}) {
+export function PlanHero({date, home, currency}) {
+  const {monthSum, progress, weekSales} = home;
   const {t} = useTranslation();
   const month = formatDate(date, 'monthName');
-  const value = formatWholeMoney(progress.sum, currency);
+  const value = formatWholeMoney(
+    progress.hasPlan ? progress.sum : monthSum,
+    currency,
+  );
 
   if (!progress.hasPlan) {
     return (

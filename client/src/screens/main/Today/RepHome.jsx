@@ -56,15 +56,7 @@ const RepFigures = observer(function RepFigures({date, home}) {
   const openOrders = filter =>
     navigation.navigate(SCREENS.salesOrderList, filter);
   return (
-    <HeroRow
-      hero={
-        <PlanHero
-          date={date}
-          progress={home.progress}
-          weekSales={home.weekSales}
-          currency={currency}
-        />
-      }>
+    <HeroRow hero={<PlanHero date={date} home={home} currency={currency} />}>
       <StatTile
         label={t('common.dates.today')}
         value={formatWholeMoney(home.todaySum, currency)}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {countStops, isPlannedStop} from '@routebook/domain';
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
@@ -32,7 +33,7 @@ function RoutePrompt(promptProps) {
 }
 
 /** The stop to act on, and those that remain. */
-export function TodayRoute({stops}) {
+export const TodayRoute = observer(function TodayRoute({stops}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {startOrder} = useOrderActions();
@@ -88,4 +89,4 @@ export function TodayRoute({stops}) {
       )}
     </>
   );
-}
+});
