@@ -40,6 +40,8 @@ function ChartFrame({days, label, caption, plotStyle, children}) {
             theme,
             xKey: 'date',
             legend: false,
+            // Hidden labels still take their width, unless they are empty.
+            formatYLabel: formatNoLabel,
             showHorizontalGridLines: true,
             accessibilityLabel: label,
           })}
@@ -129,7 +131,6 @@ export function PaceChart({series, hasTarget, label}) {
           renderDot={renderLastDot}
           labelStrategy="hide"
           yAxisLabelWidth={0}
-          formatYLabel={formatNoLabel}
         />
       )}
     </ChartFrame>
@@ -141,7 +142,6 @@ const styles = StyleSheet.create({
   plot: {height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginRight: -14},
   barPlot: {
     marginTop: -SPACING.sm,
-    marginLeft: -SPACING.lg,
     marginBottom: -SPACING.lg,
   },
   axis: {flexDirection: 'row', gap: SPACING.sm},
