@@ -1,12 +1,15 @@
 import {
   activateOnNewPhone,
   fillConnection,
-  fillFields,
   openSettings,
-  pressButton,
-  pressSheetButton,
   shareInvitationCode,
 } from './support/accountSteps.js';
+import {
+  fillFields,
+  getTab,
+  pressButton,
+  pressSheetButton,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 
 async function openUser(openPhone, admin, user) {
@@ -218,7 +221,7 @@ test('the checklist on Home leads a new admin to accounting', async ({
   await fillConnection(page, company.accounting.connection);
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
+  await expect(getTab(page, 'Home')).toBeVisible();
   await expect(checklistTitle).toBeHidden();
 });
 

@@ -1,6 +1,6 @@
+import {getButton} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
-  getButton,
   getQuantityButton,
   openPicker,
   startOrder,

@@ -1,11 +1,11 @@
+import {addClient, openClient} from './support/catalogSteps.js';
 import {
-  addClient,
+  getButton,
   getRow,
-  openClient,
+  getVisibleText,
   openTab,
-} from './support/catalogSteps.js';
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {getButton, getVisibleText} from './support/orderSteps.js';
 
 test('acceptance 6: a synced debt has a timestamp and cannot be edited', async ({
   company,

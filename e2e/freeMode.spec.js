@@ -1,20 +1,22 @@
+import {startFreeMode} from './support/accountSteps.js';
 import {
   addClient,
   addProduct,
   archiveEditedRecord,
-  getRow,
   openClient,
+} from './support/catalogSteps.js';
+import {
+  getButton,
+  getRow,
+  getVisibleText,
   openTab,
   saveForm,
-  startFreeMode,
-} from './support/catalogSteps.js';
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
   addLines,
   cancelOpenOrder,
-  getButton,
   getOrderStatus,
-  getVisibleText,
 } from './support/orderSteps.js';
 
 const HONEY = {Name: 'Honey', Price: '7,50', Unit: 'jar', Balance: '10'};

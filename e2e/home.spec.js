@@ -1,17 +1,13 @@
+import {startFreeMode} from './support/accountSteps.js';
+import {addClient, addProduct} from './support/catalogSteps.js';
 import {
-  addClient,
-  addProduct,
-  openTab,
-  startFreeMode,
-} from './support/catalogSteps.js';
-import {expect, test} from './support/fixtures.js';
-import {
-  addLines,
   getButton,
-  getOrderStatus,
+  getTab,
   getVisibleText,
-  sendOrder,
-} from './support/orderSteps.js';
+  openTab,
+} from './support/controls.js';
+import {expect, test} from './support/fixtures.js';
+import {addLines, getOrderStatus, sendOrder} from './support/orderSteps.js';
 import {interruptHistory, openSupervisorTab} from './support/routeSteps.js';
 
 async function returnHome(page, status) {
@@ -78,7 +74,7 @@ test('a supervisor switches to the supervisor area and back', async ({
   await openSupervisorTab(page, 'Team');
   await getButton(page, 'Sales area').click();
 
-  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
+  await expect(getTab(page, 'Home')).toBeVisible();
 });
 
 test('a trader’s first steps give way to sales and the goods that ran out', async ({

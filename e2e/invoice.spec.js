@@ -1,9 +1,9 @@
 import {extractText} from 'unpdf';
 import {buildCatalog} from '../dev/testing/connectedCompany.js';
+import {getButton} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
   addLines,
-  getButton,
   getOrderStatus,
   getOrderTotal,
   openOrder,

@@ -5,10 +5,9 @@ import {startMockAccounting} from '../dev/mockAccounting/startMockAccounting.js'
 import {
   activateOnNewPhone,
   fillConnection,
-  fillFields,
-  pressButton,
   shareInvitationCode,
 } from './support/accountSteps.js';
+import {fillFields, pressButton} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {getOrderStatus, sendOrder} from './support/orderSteps.js';
 import {TEST_CATALOG} from './support/testCatalog.js';

@@ -1,12 +1,11 @@
 import {buildCatalog} from '../dev/testing/connectedCompany.js';
+import {getButton, getVisibleText} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
   addLines,
-  getButton,
   getOrderStatus,
   getOrderTotal,
   getQuantityButton,
-  getVisibleText,
   openOrder,
   openPicker,
   sendOrder,

@@ -1,13 +1,11 @@
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
+import {getButton, getVisibleText, openTab} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
   addLines,
   cancelOpenOrder,
-  getButton,
   getOrderStatus,
-  getVisibleText,
   openOrder,
-  openOrdersTab,
   sendOrder,
   startOrder,
   typeLine,
@@ -142,7 +140,7 @@ test.describe('the Orders list', () => {
       {rep: otherRep, client: clients[2], lines},
     ]);
     const {page} = await openPhone({user});
-    await openOrdersTab(page);
+    await openTab(page, 'Orders');
     return page;
   }
 

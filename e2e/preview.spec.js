@@ -1,3 +1,4 @@
+import {getTab} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 
 const A4_MEDIA_BOX = /\/MediaBox \[0 0 59[45][.\d]* 84[12][.\d]*\]/;
@@ -7,12 +8,12 @@ test('a rep stays signed in without a connection', async ({
   openPhone,
 }) => {
   const phone = await openPhone({user: company.rep});
-  await expect(phone.page.getByRole('tab', {name: 'Settings'})).toBeVisible();
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
 
   await phone.setOnline(false);
   await phone.restart();
 
-  await expect(phone.page.getByRole('tab', {name: 'Settings'})).toBeVisible();
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
 });
 
 test('the proxy authenticates the event socket', async ({

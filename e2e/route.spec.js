@@ -1,7 +1,11 @@
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
-import {pressSheetButton} from './support/accountSteps.js';
+import {
+  getButton,
+  getVisibleText,
+  pressSheetButton,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {addLines, getButton, getVisibleText} from './support/orderSteps.js';
+import {addLines} from './support/orderSteps.js';
 import {
   checkIn,
   getCurrentStop,

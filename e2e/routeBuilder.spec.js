@@ -1,13 +1,16 @@
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
-import {pressSheetButton} from './support/accountSteps.js';
-import {openTab} from './support/catalogSteps.js';
+import {
+  getButton,
+  getVisibleById,
+  getVisibleText,
+  openTab,
+  pressSheetButton,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {getButton, getVisibleText} from './support/orderSteps.js';
 import {
   checkIn,
   getCard,
   getRouteStops,
-  getVisibleById,
   openRoute,
   openSupervisorTab,
   ROUTE_CLIENT_NAMES,

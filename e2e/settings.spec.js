@@ -1,16 +1,19 @@
 import {
-  fillFields,
   openSettings,
-  pressButton,
-  pressSheetButton,
   queueInvalidLocation,
   signIn,
+  startFreeMode,
 } from './support/accountSteps.js';
+import {
+  fillFields,
+  getTab,
+  pressButton,
+  pressSheetButton,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 
 async function openTraderSettings(openPhone, rowName) {
-  const phone = await openPhone();
-  await pressButton(phone.page, 'Use without account');
+  const phone = await startFreeMode(openPhone);
   await openSettings(phone.page, rowName);
   return phone;
 }
@@ -19,7 +22,7 @@ test('the chosen language outlasts a restart', async ({
   openStandalonePhone,
 }) => {
   const phone = await openTraderSettings(openStandalonePhone, 'Language');
-  const russianTab = phone.page.getByRole('tab', {name: 'Настройки'});
+  const russianTab = getTab(phone.page, 'Настройки');
   await phone.page.getByRole('radio', {name: 'Русский'}).click();
   await expect(russianTab).toBeVisible();
 
@@ -131,8 +134,8 @@ test('a supervisor switches between the two areas', async ({
   const {page} = await openPhone({user: company.supervisor});
 
   await openSettings(page, 'Switch to supervising');
-  await expect(page.getByRole('tab', {name: 'Goods'})).toBeHidden();
+  await expect(getTab(page, 'Goods')).toBeHidden();
   await openSettings(page, 'Switch to selling');
 
-  await expect(page.getByRole('tab', {name: 'Goods'})).toBeVisible();
+  await expect(getTab(page, 'Goods')).toBeVisible();
 });

@@ -1,15 +1,17 @@
 import {
   expireSessions,
-  fillFields,
   openSettings,
-  pressButton,
-  pressSheetButton,
   queueInvalidLocation,
   signIn,
+  startFreeMode,
 } from './support/accountSteps.js';
+import {
+  fillFields,
+  getTab,
+  pressButton,
+  pressSheetButton,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-
-const getSettingsTab = page => page.getByRole('tab', {name: 'Settings'});
 
 test('a wrong password is named, and the e-mail stays', async ({
   openPhone,
@@ -34,7 +36,7 @@ test('signing in works once an unreachable server is back', async ({
   await phone.setState({isServerReachable: true});
   await pressButton(phone.page, /^Sign in$/);
 
-  await expect(getSettingsTab(phone.page)).toBeVisible();
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
 });
 
 test('a deactivated user is told that they cannot sign in', async ({
@@ -78,7 +80,7 @@ test('an interrupted first sync goes on when the phone is back online', async ({
 
   await phone.setOnline(true);
 
-  await expect(getSettingsTab(phone.page)).toBeVisible();
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
 });
 
 test('an expired session asks for the password and then syncs', async ({
@@ -136,15 +138,14 @@ test('a start on a full disk succeeds once there is space', async ({
   await phone.setState({failingSqlPattern: null});
   await pressButton(phone.page, 'Try again');
 
-  await expect(getSettingsTab(phone.page)).toBeVisible();
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
 });
 
 test('a database of a newer version asks for an update and is kept', async ({
   openStandalonePhone,
 }) => {
-  const phone = await openStandalonePhone();
-  await pressButton(phone.page, 'Use without account');
-  await expect(getSettingsTab(phone.page)).toBeVisible();
+  const phone = await startFreeMode(openStandalonePhone);
+  await expect(getTab(phone.page, 'Settings')).toBeVisible();
   await phone.queryDatabase('PRAGMA user_version = 999');
 
   await phone.restart();

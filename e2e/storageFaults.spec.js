@@ -1,10 +1,13 @@
+import {
+  getButton,
+  getTab,
+  getVisibleText,
+  openTab,
+} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {
   addLines,
-  getButton,
   getOrderStatus,
-  getVisibleText,
-  openOrdersTab,
   sendOrder,
   startOrder,
 } from './support/orderSteps.js';
@@ -18,7 +21,7 @@ function listOrders(phone) {
 
 async function openPhoneWithUnsentOrder(openPhone, company) {
   const phone = await openPhone({user: company.rep});
-  await openOrdersTab(phone.page);
+  await openTab(phone.page, 'Orders');
   await phone.setOnline(false);
   await sendOrder(phone.page);
   await expect(getOrderStatus(phone.page)).toContainText('Queued');
@@ -36,7 +39,7 @@ async function restartIntoError(phone, title) {
 
 async function retryStart(phone) {
   await getButton(phone.page, 'Try again').click();
-  await expect(phone.page.getByRole('tab', {name: 'Orders'})).toBeVisible();
+  await expect(getTab(phone.page, 'Orders')).toBeVisible();
 }
 
 test('a full disk during Send keeps the draft, which is then sent once', async ({
@@ -69,7 +72,7 @@ test('a full disk during a pull is shown, and the pull resumes without a gap', a
     phone.queryDatabase(
       "SELECT price FROM products WHERE name = 'Apple Juice'",
     );
-  await openOrdersTab(phone.page);
+  await openTab(phone.page, 'Orders');
   // The cursor is the last write of a page, so the rows must roll back with it.
   await phone.setState({failingSqlPattern: 'INTO metadata'});
 

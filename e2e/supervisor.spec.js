@@ -1,18 +1,18 @@
 import {addMonthsToKey, getTodayKey, toMonthKey} from '@routebook/domain';
-import {fillFields, pressSheetButton} from './support/accountSteps.js';
-import {expect, test} from './support/fixtures.js';
 import {
+  fillFields,
   getButton,
-  getOrderStatus,
+  getVisibleById,
   getVisibleText,
-  sendOrder,
-} from './support/orderSteps.js';
+  pressSheetButton,
+} from './support/controls.js';
+import {expect, test} from './support/fixtures.js';
+import {getOrderStatus, sendOrder} from './support/orderSteps.js';
 import {
   checkIn,
   findByName,
   getCard,
   getCurrentStop,
-  getVisibleById,
   openRoute,
   openSupervisorTab,
   seedRoute,

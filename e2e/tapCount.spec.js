@@ -1,10 +1,14 @@
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
 import {buildCatalog} from '../dev/testing/connectedCompany.js';
+import {getButton} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {getButton, getOrderStatus} from './support/orderSteps.js';
+import {getOrderStatus} from './support/orderSteps.js';
 
-/** Seeds today's one-stop route, whose client buys 10 products every 14 days. */
-async function openRoute({createCompany, openPhone}) {
+/**
+ * Seeds today's one-stop route, whose client buys 10 products every 14 days.
+ * The tap that opens the client is the first one counted.
+ */
+async function openClientFromRoute({createCompany, openPhone}) {
   const company = await createCompany({
     catalog: buildCatalog({productCount: 12}),
   });
@@ -30,6 +34,9 @@ async function openRoute({createCompany, openPhone}) {
     window.tapCount = 0;
     window.addEventListener('pointerdown', () => (window.tapCount += 1), true);
   });
+  await getButton(phone.page, /Client 1/)
+    .first()
+    .click();
   return phone.page;
 }
 
@@ -44,11 +51,8 @@ test('tap count: from the route, a repeated 10-line order is sent offline in 3',
   createCompany,
   openPhone,
 }) => {
-  const page = await openRoute({createCompany, openPhone});
+  const page = await openClientFromRoute({createCompany, openPhone});
 
-  await getButton(page, /Client 1/)
-    .first()
-    .click();
   await getButton(page, 'Repeat last').click();
   await getButton(page, 'Send').click();
 
@@ -60,11 +64,8 @@ test('tap count: from the route, an order of all due products is sent offline in
   createCompany,
   openPhone,
 }) => {
-  const page = await openRoute({createCompany, openPhone});
+  const page = await openClientFromRoute({createCompany, openPhone});
 
-  await getButton(page, /Client 1/)
-    .first()
-    .click();
   await getButton(page, 'New order').click();
   await getButton(page, 'Add items').click();
   await getButton(page, 'Add all 10 due items').click();

@@ -3,13 +3,12 @@ import {
   TEST_CLIENT,
 } from '../../dev/accountingContract/testCatalog.js';
 import {connectAccounting, seedCompany} from '../../dev/testing/index.js';
+import {getButton, getVisibleText, openTab} from '../support/controls.js';
 import {test as baseTest, expect} from '../support/fixtures.js';
 import {
   addLines,
   cancelOpenOrder,
-  getButton,
   getOrderStatus,
-  getVisibleText,
   startOrder,
   typeLine,
 } from '../support/orderSteps.js';
@@ -95,7 +94,7 @@ test("the phone shows the system's own debts", async ({
 }) => {
   const {debt, overdueDebt} = await system.getDebts();
 
-  await page.getByRole('tab', {name: 'Clients'}).click();
+  await openTab(page, 'Clients');
   await page.getByRole('searchbox').fill(TEST_CLIENT.name);
   await page.getByRole('button', {name: TEST_CLIENT.name}).click();
 

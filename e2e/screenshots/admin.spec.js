@@ -1,10 +1,9 @@
+import {fillConnection, openSettings} from '../support/accountSteps.js';
 import {
-  fillConnection,
   fillFields,
-  openSettings,
   pressButton,
   pressSheetButton,
-} from '../support/accountSteps.js';
+} from '../support/controls.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 test('users', async ({openPhone, demoCompany}) => {

@@ -1,10 +1,5 @@
-import {
-  expireSessions,
-  fillFields,
-  openSettings,
-  pressButton,
-  signIn,
-} from '../support/accountSteps.js';
+import {expireSessions, openSettings, signIn} from '../support/accountSteps.js';
+import {fillFields, pressButton} from '../support/controls.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 test('sign-in and invitation', async ({openPhone, company}) => {

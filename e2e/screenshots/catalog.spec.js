@@ -1,15 +1,18 @@
-import {fillFields} from '../support/accountSteps.js';
+import {startFreeMode} from '../support/accountSteps.js';
 import {
   addClient,
   addProduct,
   archiveEditedRecord,
-  getRow,
   openClient,
+} from '../support/catalogSteps.js';
+import {
+  fillFields,
+  getButton,
+  getRow,
+  getVisibleText,
   openTab,
   saveForm,
-  startFreeMode,
-} from '../support/catalogSteps.js';
-import {getButton, getVisibleText} from '../support/orderSteps.js';
+} from '../support/controls.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 async function captureConnectedScreens(phone, suffix) {

@@ -1,13 +1,12 @@
+import {openSettings, startFreeMode} from '../support/accountSteps.js';
+import {openTab, pressButton} from '../support/controls.js';
 import {
-  PRICE_LIST,
   chooseImportFile,
   importPriceList,
-  openFreeMode,
   openImport,
-  openSetting,
   pickBackup,
-  pressButton,
-} from '../support/dataFiles.js';
+  PRICE_LIST,
+} from '../support/dataFileSteps.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 /** Captures the screen as `dataFiles/NAME` once it shows `text`. */
@@ -17,23 +16,23 @@ async function captureWithText(phone, name, text) {
 }
 
 test('the steps of an import', async ({openStandalonePhone}) => {
-  const phone = await openFreeMode(openStandalonePhone);
+  const phone = await startFreeMode(openStandalonePhone);
   await openImport(phone, 'Goods');
   await captureWithText(phone, 'importFile', 'Bring in your price list');
 
   await phone.setNextPickedFile(PRICE_LIST);
-  await pressButton(phone, 'Choose a file');
+  await pressButton(phone.page, 'Choose a file');
   await captureWithText(phone, 'importColumns', 'Check the columns');
 
-  await pressButton(phone, /^Price/);
+  await pressButton(phone.page, /^Price/);
   await captureWithText(phone, 'importColumnChoice', 'Which column holds');
   await phone.page.getByRole('radio', {name: 'Price (USD)'}).click();
 
-  await pressButton(phone, 'Preview');
+  await pressButton(phone.page, 'Preview');
   await captureWithText(phone, 'importPreview', 'First 5 of 6');
 
   await phone.setState({heldSqlPattern: 'COMMIT'});
-  await pressButton(phone, 'Import 6 products');
+  await pressButton(phone.page, 'Import 6 products');
   await captureWithText(phone, 'importSaving', 'Importing…');
 
   await phone.setState({heldSqlPattern: null});
@@ -43,9 +42,9 @@ test('the steps of an import', async ({openStandalonePhone}) => {
 test('the questions and failures of an import', async ({
   openStandalonePhone,
 }) => {
-  const phone = await openFreeMode(openStandalonePhone);
+  const phone = await startFreeMode(openStandalonePhone);
   await importPriceList(phone);
-  await pressButton(phone, 'Done');
+  await pressButton(phone.page, 'Done');
   await chooseImportFile(phone, 'Goods', {...PRICE_LIST, size: 30e6});
   await captureWithText(phone, 'importRefused', 'larger than 20 MB');
 
@@ -54,33 +53,33 @@ test('the questions and failures of an import', async ({
     content:
       'SKU;Bezeichnung;Stock at the end of the day;Qty\nPA-1002;Olive oil 5 l;;1,250',
   });
-  await pressButton(phone, 'Choose another file');
+  await pressButton(phone.page, 'Choose another file');
   await captureWithText(phone, 'importQuestions', 'what does “1,250” mean');
 
   await phone.page.getByRole('radio', {name: /thousands/}).click();
-  await pressButton(phone, /^Name/);
+  await pressButton(phone.page, /^Name/);
   await phone.page.getByRole('radio', {name: /Bezeichnung/}).click();
-  await pressButton(phone, 'Preview');
+  await pressButton(phone.page, 'Preview');
   await captureWithText(phone, 'importUnchanged', 'Replace my stock balances');
 
   await phone.page.getByRole('switch').click();
   await phone.setState({failingSqlPattern: 'INTO stockMoves'});
-  await pressButton(phone, 'Import 1 product');
+  await pressButton(phone.page, 'Import 1 product');
   await captureWithText(phone, 'importFailed', 'Nothing was imported');
 });
 
 test('export, backup and restore', async ({openStandalonePhone}) => {
-  const phone = await openFreeMode(openStandalonePhone);
+  const phone = await startFreeMode(openStandalonePhone);
   await importPriceList(phone);
-  await pressButton(phone, 'Done');
+  await pressButton(phone.page, 'Done');
   await captureWithText(phone, 'settings', 'No backup yet');
 
-  await openSetting(phone, 'Export to a spreadsheet');
+  await openSettings(phone.page, 'Export to a spreadsheet');
   await captureWithText(phone, 'export', 'Orders last month');
-  await pressButton(phone, 'Stock and prices');
+  await pressButton(phone.page, 'Stock and prices');
   await phone.waitForShare();
 
-  await openSetting(phone, 'Back up');
+  await openSettings(phone.page, 'Back up');
   const {bytes} = await phone.waitForShare(1);
   await captureWithText(phone, 'settingsBackedUp', 'Last backup');
 
@@ -88,18 +87,18 @@ test('export, backup and restore', async ({openStandalonePhone}) => {
   await captureWithText(phone, 'restoreRefused', 'This backup is damaged');
 
   await phone.setNextPickedFile({name: 'backup.jsonl.gz', content: bytes});
-  await pressButton(phone, 'Choose a backup');
+  await pressButton(phone.page, 'Choose a backup');
   await captureWithText(phone, 'restore', 'This replaces everything');
 
-  await pressButton(phone, /^Restore$/);
+  await pressButton(phone.page, /^Restore$/);
   await captureWithText(phone, 'restoreConfirmation', 'This can’t be undone');
 });
 
 test('an import of clients in Russian', async ({openStandalonePhone}) => {
   const phone = await openStandalonePhone({languageTags: ['ru-RU']});
-  await pressButton(phone, /без аккаунта/i);
-  await phone.page.getByRole('tab', {name: 'Клиенты'}).click();
-  await pressButton(phone, /из таблицы/);
+  await pressButton(phone.page, /без аккаунта/i);
+  await openTab(phone.page, 'Клиенты');
+  await pressButton(phone.page, /из таблицы/);
   await captureWithText(phone, 'russianFile', 'Загрузите список клиентов');
 
   await phone.setNextPickedFile({
@@ -110,9 +109,9 @@ test('an import of clients in Russian', async ({openStandalonePhone}) => {
       'Кафе «Липа»;ул. Речная, 8;7,70123E+11;0',
     ].join('\n'),
   });
-  await pressButton(phone, 'Выбрать файл');
+  await pressButton(phone.page, 'Выбрать файл');
   await captureWithText(phone, 'russianColumns', 'Проверьте столбцы');
 
-  await pressButton(phone, 'Предпросмотр');
+  await pressButton(phone.page, 'Предпросмотр');
   await captureWithText(phone, 'russianPreview', 'Пропущенные строки');
 });

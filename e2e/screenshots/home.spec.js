@@ -1,16 +1,12 @@
-import {pressSheetButton} from '../support/accountSteps.js';
-import {
-  addClient,
-  addProduct,
-  openTab,
-  startFreeMode,
-} from '../support/catalogSteps.js';
+import {startFreeMode} from '../support/accountSteps.js';
+import {addClient, addProduct} from '../support/catalogSteps.js';
 import {
   getButton,
-  getOrderStatus,
   getVisibleText,
-  sendOrder,
-} from '../support/orderSteps.js';
+  openTab,
+  pressSheetButton,
+} from '../support/controls.js';
+import {getOrderStatus, sendOrder} from '../support/orderSteps.js';
 import {
   checkIn,
   getCurrentStop,

@@ -1,11 +1,10 @@
 import {writeFile} from 'node:fs/promises';
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
+import {getButton, openTab} from '../support/controls.js';
 import {
   cancelOpenOrder,
-  getButton,
   getOrderStatus,
   openOrder,
-  openOrdersTab,
   sendOrder,
   startOrder,
   submitLineSheet,
@@ -51,7 +50,7 @@ test('taking an order', async ({demoCompany, openPhone}) => {
   const client = await seedRegularClient(demoCompany);
   const phone = await openPhone({user: demoCompany.rep});
   const {page} = phone;
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await capture(phone, 'list');
   await getButton(page, 'New order').click();
   await capture(phone, 'client-picker');
@@ -130,7 +129,7 @@ test('the scanner', async ({company, openPhone}) => {
 test('empty, loading and failed states', async ({company, openPhone}) => {
   const phone = await openPhone({user: company.rep});
   const {page} = phone;
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await capture(phone, 'list-empty');
   await phone.setState({failingSqlPattern: 'FROM orders'});
   await selectOption(page, 'Draft');
@@ -154,7 +153,7 @@ test('a first order in free mode', async ({openStandalonePhone}) => {
   const fillField = (name, text) =>
     page.getByRole('textbox', {name, exact: true}).fill(text);
   await getButton(page, 'Use without account').click();
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await clickFirst(page, 'New order');
   await capture(phone, 'client-picker-empty');
   await clickFirst(page, 'New client');
@@ -176,7 +175,7 @@ test('a first order in free mode', async ({openStandalonePhone}) => {
 test('long names and large totals', async ({extremeCompany, openPhone}) => {
   const phone = await openPhone({user: extremeCompany.admin});
   const {page} = phone;
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await capture(phone, 'list-extreme');
   await openOrder(page, /WHOLESALE.*Accepted/);
   await capture(phone, 'detail-extreme');
@@ -191,7 +190,7 @@ test('a repeat in Russian', async ({company, openPhone}) => {
   const client = await seedRegularClient(company);
   const phone = await openPhone({user: company.rep, languageTags: ['ru-RU']});
   const {page} = phone;
-  await page.getByRole('tab', {name: 'Заказы'}).click();
+  await openTab(page, 'Заказы');
   await capture(phone, 'list-ru');
   await page.getByRole('button', {name: client.name}).first().click();
   await capture(phone, 'detail-ru');

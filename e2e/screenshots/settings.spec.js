@@ -1,10 +1,10 @@
+import {openSettings, queueInvalidLocation} from '../support/accountSteps.js';
 import {
   fillFields,
-  openSettings,
+  openTab,
   pressButton,
   pressSheetButton,
-  queueInvalidLocation,
-} from '../support/accountSteps.js';
+} from '../support/controls.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 test('a rep’s settings', async ({openPhone, demoCompany}) => {
@@ -64,7 +64,7 @@ test('an admin’s settings in Russian, with long names', async ({
     user: extremeCompany.admin,
     languageTags: ['ru-RU'],
   });
-  await phone.page.getByRole('tab', {name: 'Настройки'}).click();
+  await openTab(phone.page, 'Настройки');
   await captureScreen(phone, 'settings/admin-russian');
 
   await pressButton(phone.page, 'Пользователи');

@@ -1,10 +1,10 @@
-import {openTab} from '../support/catalogSteps.js';
-import {getButton, getVisibleText} from '../support/orderSteps.js';
 import {
-  getRouteStops,
+  getButton,
   getVisibleById,
-  openSupervisorTab,
-} from '../support/routeSteps.js';
+  getVisibleText,
+  openTab,
+} from '../support/controls.js';
+import {getRouteStops, openSupervisorTab} from '../support/routeSteps.js';
 import {captureScreen, expect, test} from './support/fixtures.js';
 
 const TAB_NAMES = ['Team', 'Routes', 'Plans', 'Live'];

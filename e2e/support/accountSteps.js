@@ -1,36 +1,25 @@
 /** Steps that the specs of sign-in, Settings and administration share. */
+import {fillFields, getButton, openTab, pressButton} from './controls.js';
 
 const INVITATION_CODE_PATTERN = /Invitation code: (\S+)/;
-
-export function pressButton(page, name) {
-  return page.getByRole('button', {name}).last().click();
-}
-
-/** `values` maps the label of each field to its text. */
-export async function fillFields(page, values) {
-  for (const [label, text] of Object.entries(values)) {
-    await page.getByRole('textbox', {name: label, exact: true}).fill(text);
-  }
-}
 
 export async function signIn(page, {email, password}) {
   await fillFields(page, {'E-mail': email, Password: password});
   await pressButton(page, /^Sign in$/);
 }
 
+export async function startFreeMode(openPhone, options) {
+  const phone = await openPhone(options);
+  await getButton(phone.page, 'Use without account').click();
+  return phone;
+}
+
 /** Opens the Settings tab and, with `rowName`, one of its rows. */
 export async function openSettings(page, rowName) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await openTab(page, 'Settings');
   if (rowName) {
     await pressButton(page, rowName);
   }
-}
-
-export function pressSheetButton(page, name) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', {name, exact: true})
-    .click();
 }
 
 export async function shareInvitationCode(phone) {

@@ -1,27 +1,6 @@
 /** What a user does on the screens of goods and clients. */
 import {expect} from '@playwright/test';
-import {fillFields} from './accountSteps.js';
-import {getButton} from './orderSteps.js';
-
-export function openTab(page, name) {
-  return page.getByRole('tab', {name}).click();
-}
-
-/** A list row; its name is all of its text. */
-export function getRow(page, text) {
-  return page.getByRole('button', {name: text});
-}
-
-export async function startFreeMode(openStandalonePhone, options) {
-  const phone = await openStandalonePhone(options);
-  await getButton(phone.page, 'Use without account').click();
-  return phone;
-}
-
-export async function saveForm(page, values) {
-  await fillFields(page, values);
-  await getButton(page, 'Save').click();
-}
+import {getButton, getRow, openTab, saveForm} from './controls.js';
 
 export async function addProduct(page, values) {
   await openTab(page, 'Goods');

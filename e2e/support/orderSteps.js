@@ -1,14 +1,6 @@
 /** What a user does on the order screens, and where they read the results. */
 import {expect} from '@playwright/test';
-
-export function getButton(page, name) {
-  return page.getByRole('button', {name, exact: typeof name === 'string'});
-}
-
-/** Screens under the top one stay in the page, hidden. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({visible: true});
-}
+import {getButton, openTab} from './controls.js';
 
 export function getQuantityButton(page, productName) {
   return page.getByRole('button', {name: `Quantity of ${productName}:`});
@@ -22,18 +14,14 @@ export function getOrderStatus(page) {
   return page.getByTestId('orderStatus');
 }
 
-export function openOrdersTab(page) {
-  return page.getByRole('tab', {name: 'Orders'}).click();
-}
-
 /** Opens the order whose card contains `text`. */
 export async function openOrder(page, text) {
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await page.getByRole('button', {name: text}).first().click();
 }
 
 export async function startOrder(page, clientName = 'Harbour Deli') {
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await getButton(page, 'New order').first().click();
   await expect(
     page.getByRole('heading', {name: 'Choose a client'}),

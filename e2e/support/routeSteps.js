@@ -1,7 +1,11 @@
 /** What users do on Home, Route and the supervisor's screens. */
 import {expect} from '@playwright/test';
-import {openTab} from './catalogSteps.js';
-import {getButton, getVisibleText} from './orderSteps.js';
+import {
+  getButton,
+  getVisibleById,
+  getVisibleText,
+  openTab,
+} from './controls.js';
 
 export const ROUTE_CLIENT_NAMES = [
   'Harbour Deli',
@@ -36,10 +40,6 @@ export function seedSale(company, {total, ...fields}) {
       ...fields,
     },
   ]);
-}
-
-export function getVisibleById(page, testId) {
-  return page.getByTestId(testId).filter({visible: true});
 }
 
 export function getCard(page, testId, rep) {

@@ -1,4 +1,7 @@
+/** What a trader does to import, export, back up and restore. */
 import {expect} from '@playwright/test';
+import {openSettings} from './accountSteps.js';
+import {pressButton, pressSheetButton} from './controls.js';
 
 /** Six valid rows under a title, and three that are skipped. */
 export const PRICE_LIST = {
@@ -19,46 +22,28 @@ export const PRICE_LIST = {
   ].join('\n'),
 };
 
-export function pressButton({page}, name) {
-  return page.getByRole('button', {name}).click();
-}
-
-export async function openFreeMode(openStandalonePhone) {
-  const phone = await openStandalonePhone();
-  await pressButton(phone, 'Use without account');
-  return phone;
-}
-
-export async function openSetting(phone, name) {
-  await phone.page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(phone, name);
-}
-
 /** `listName` is 'Goods' or 'Clients'. */
 export async function openImport(phone, listName) {
-  await openSetting(phone, 'Import from a spreadsheet');
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', {name: listName})
-    .click();
+  await openSettings(phone.page, 'Import from a spreadsheet');
+  await pressSheetButton(phone.page, listName);
 }
 
 export async function chooseImportFile(phone, listName, file) {
   await openImport(phone, listName);
   await phone.setNextPickedFile(file);
-  await pressButton(phone, 'Choose a file');
+  await pressButton(phone.page, 'Choose a file');
 }
 
 /** Ends on the report. */
 export async function importPriceList(phone) {
   await chooseImportFile(phone, 'Goods', PRICE_LIST);
-  await pressButton(phone, 'Preview');
-  await pressButton(phone, 'Import 6 products');
+  await pressButton(phone.page, 'Preview');
+  await pressButton(phone.page, 'Import 6 products');
   await expect(phone.page.getByText('Import finished')).toBeVisible();
 }
 
 export async function pickBackup(phone, content) {
-  await openSetting(phone, 'Restore from a backup');
+  await openSettings(phone.page, 'Restore from a backup');
   await phone.setNextPickedFile({name: 'Routebook-backup.jsonl.gz', content});
-  await pressButton(phone, 'Choose a backup');
+  await pressButton(phone.page, 'Choose a backup');
 }
