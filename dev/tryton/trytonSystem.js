@@ -1,5 +1,5 @@
 import {subtractDecimals, toMoney} from '@routebook/domain';
-import {cacheResult} from '../../backend/src/accounting/catalogReading.js';
+import {cacheResult} from '../../backend/src/accounting/cacheResult.js';
 import {TEST_CLIENT} from '../accountingContract/testCatalog.js';
 import {
   connectAdmin,

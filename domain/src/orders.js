@@ -24,6 +24,10 @@ export function canTransition(currentStatus, nextStatus) {
   return NEXT_STATUSES[currentStatus].includes(nextStatus);
 }
 
+export function isFinalStatus(status) {
+  return NEXT_STATUSES[status].length === 0;
+}
+
 export function canEditOrder(order) {
   return canTransition(order.status, 'queued') && !order.cancelRequested;
 }

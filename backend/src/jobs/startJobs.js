@@ -1,6 +1,6 @@
 import pg from 'pg';
 import {getConnectionOptions} from '../config/database.js';
-import {findCompanyIdsDueForRefresh} from '../models/catalogModel.js';
+import {findCompanyIdsDueForRefresh} from '../models/companyModel.js';
 import {findCompanyIdsDueForForwarding} from '../models/forwardingModel.js';
 import {
   enqueueForwarding,

@@ -50,8 +50,8 @@ export function sendError(error, request, response, next) {
     return;
   }
   const apiError = toApiError(error, request.context.logger);
-  if (apiError.retryAfterSeconds) {
-    response.set('Retry-After', String(apiError.retryAfterSeconds));
+  if (apiError.code === 'RATE_LIMITED') {
+    response.set('Retry-After', String(apiError.details.retryAfterSeconds));
   }
   response.locals.errorCode = apiError.code;
   response.status(apiError.status).json(apiError);

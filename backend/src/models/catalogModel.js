@@ -99,24 +99,3 @@ export async function unlinkCatalog(transaction, companyId) {
     .whereNotNull('duplicateExternalId')
     .update({duplicateExternalId: null});
 }
-
-function selectCompaniesDueForRefresh(database) {
-  return database('companies')
-    .whereNotNull('accountingSettings')
-    .whereRaw('("isRefreshRequested" OR "nextRefreshAt" <= now())');
-}
-
-export function findCompanyIdsDueForRefresh(database) {
-  return selectCompaniesDueForRefresh(database).pluck('id');
-}
-
-/**
- * Returns the company if its refresh is due. It stays due until the refresh
- * ends, so the sweep repeats one that a crash interrupted.
- */
-export async function beginRefresh(database, companyId) {
-  const [company] = await selectCompaniesDueForRefresh(database)
-    .where({id: companyId})
-    .update({isRefreshRequested: false, nextRefreshAt: database.fn.now()}, '*');
-  return company;
-}

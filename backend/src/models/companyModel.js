@@ -14,11 +14,23 @@ export async function updateCompany(transaction, companyId, changes) {
   return company;
 }
 
-export async function countWaitingOrders(database, companyId) {
-  const {count} = await database('orders')
-    .where({companyId})
-    .whereIn('status', ['queued', 'sent'])
-    .count()
-    .first();
-  return count;
+function selectCompaniesDueForRefresh(database) {
+  return database('companies')
+    .whereNotNull('accountingSettings')
+    .whereRaw('("isRefreshRequested" OR "nextRefreshAt" <= now())');
+}
+
+export function findCompanyIdsDueForRefresh(database) {
+  return selectCompaniesDueForRefresh(database).pluck('id');
+}
+
+/**
+ * Returns the company if its refresh is due. It stays due until the refresh
+ * ends, so the sweep repeats one that a crash interrupted.
+ */
+export async function beginRefresh(database, companyId) {
+  const [company] = await selectCompaniesDueForRefresh(database)
+    .where({id: companyId})
+    .update({isRefreshRequested: false, nextRefreshAt: database.fn.now()}, '*');
+  return company;
 }

@@ -39,10 +39,12 @@ export function findDueClients(database, companyId, limit) {
     .limit(limit);
 }
 
-export async function hasWaitingOrders(database, companyId) {
-  return Boolean(
-    await selectWaitingOrders(database).where({companyId}).first('id'),
-  );
+export async function countWaitingOrders(database, companyId) {
+  const {count} = await selectWaitingOrders(database)
+    .where({companyId})
+    .count()
+    .first();
+  return count;
 }
 
 /** Selects `{companyId, runAt}` of each connected company with waiting work. */

@@ -1,3 +1,5 @@
+import {findRecord} from './recordModel.js';
+
 /**
  * Runs `work(transaction, company)` while holding the company's row lock.
  * Every write to a synced table holds it, so one company's revisions commit in
@@ -12,6 +14,17 @@ export function withCompanyLock(database, companyId, work) {
       .first();
     return work(transaction, company);
   });
+}
+
+/** Runs `work(transaction, currentRow, company)` with `row` read again under the lock. */
+export function withCurrentRow(database, table, {companyId, id}, work) {
+  return withCompanyLock(database, companyId, async (transaction, company) =>
+    work(
+      transaction,
+      await findRecord(transaction, table, companyId, id),
+      company,
+    ),
+  );
 }
 
 /**

@@ -1,9 +1,6 @@
-import {
-  countWaitingOrders,
-  insertCompany,
-  updateCompany,
-} from '../models/companyModel.js';
+import {insertCompany, updateCompany} from '../models/companyModel.js';
 import {publishEvent} from '../models/eventModel.js';
+import {countWaitingOrders} from '../models/forwardingModel.js';
 import {findHighestInvoiceNo} from '../models/orderModel.js';
 import {withCompanyLock} from '../models/revisionModel.js';
 import {ApiError} from '../utils/ApiError.js';

@@ -14,7 +14,7 @@ async function assertBelowLimits(counters, limits) {
       throw new ApiError(
         'RATE_LIMITED',
         `Too many failed attempts. Retry in ${retryAfterSeconds} seconds.`,
-        {retryAfterSeconds, details: {retryAfterSeconds}},
+        {details: {retryAfterSeconds}},
       );
     }
   }

@@ -7,11 +7,15 @@ const UNKNOWN_REFERENCE_CODES = {
   users: 'UNKNOWN_USER',
 };
 
+function describeUnknownId(table, id) {
+  return `The company's ${table} do not include id ${id}.`;
+}
+
 /** The error for an `id` in a request's body that the company does not have. */
 export function createUnknownReferenceError(table, id) {
   return new ApiError(
     UNKNOWN_REFERENCE_CODES[table],
-    `The company's ${table} do not include id ${id}.`,
+    describeUnknownId(table, id),
   );
 }
 
@@ -26,10 +30,7 @@ export async function assertKnownIds(database, table, companyId, ids) {
 export async function getRecord(database, table, companyId, id) {
   const row = await findRecord(database, table, companyId, id);
   if (!row) {
-    throw new ApiError(
-      'NOT_FOUND',
-      `The company's ${table} do not include id ${id}.`,
-    );
+    throw new ApiError('NOT_FOUND', describeUnknownId(table, id));
   }
   return row;
 }

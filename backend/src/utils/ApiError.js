@@ -2,14 +2,13 @@ import {ERROR_STATUSES, getValidationProblems} from '@routebook/domain';
 
 /** A refusal that the API reports. `code` is a key of `ERROR_STATUSES`. */
 export class ApiError extends Error {
-  constructor(code, message, {details, record, retryAfterSeconds} = {}) {
+  constructor(code, message, {details, record} = {}) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = ERROR_STATUSES[code];
     this.details = details;
     this.record = record;
-    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   toJSON() {

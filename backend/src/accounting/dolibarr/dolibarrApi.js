@@ -5,7 +5,8 @@ import {
   createStatusError,
   parseResponseBody,
 } from '../AccountingError.js';
-import {cacheResult, collectRows, listPagesById} from '../catalogReading.js';
+import {cacheResult} from '../cacheResult.js';
+import {collectRows, listPagesById} from '../catalogReading.js';
 import {RefusalError} from '../RefusalError.js';
 
 const API_PATH = '/api/index.php';

@@ -1,5 +1,6 @@
 import {AccountingError} from '../AccountingError.js';
-import {cacheResult, collectRows, listPagesById} from '../catalogReading.js';
+import {cacheResult} from '../cacheResult.js';
+import {collectRows, listPagesById} from '../catalogReading.js';
 import {RefusalError} from '../RefusalError.js';
 import {createTrytonRpc} from './trytonRpc.js';
 

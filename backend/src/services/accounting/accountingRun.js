@@ -10,7 +10,6 @@ import {decryptSettings} from '../../accounting/settingsCipher.js';
 export function openConnector({config, signal}, settings) {
   return createConnector(settings, {
     allowedHosts: config.accountingAllowedHosts,
-    timeoutMs: config.accountingTimeoutMs,
     signal,
   });
 }

@@ -3,7 +3,7 @@ import {parseResponseBody} from '../../accounting/AccountingError.js';
 import {findClientByExternalId} from '../../models/catalogModel.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {findRecord} from '../../models/recordModel.js';
-import {updateSyncedRow, withCompanyLock} from '../../models/revisionModel.js';
+import {updateSyncedRow, withCurrentRow} from '../../models/revisionModel.js';
 import {sanitizeText} from './accountingRun.js';
 
 const FORWARDED_FIELDS = ['name', 'taxId', 'address', 'phone'];
@@ -39,21 +39,15 @@ export async function linkClient(transaction, client, externalId) {
 }
 
 function saveClientResult(run, sentClient, result) {
-  const {database, company: runCompany} = run;
-  return withCompanyLock(
-    database,
-    runCompany.id,
-    async (transaction, company) => {
-      const client = await findRecord(
-        transaction,
-        'clients',
-        sentClient.companyId,
-        sentClient.id,
-      );
+  return withCurrentRow(
+    run.database,
+    'clients',
+    sentClient,
+    async (transaction, client, company) => {
       // A refresh may have linked the client while the call was in progress.
       if (
         client.syncState === 'synced' ||
-        company.accountingGeneration !== runCompany.accountingGeneration
+        company.accountingGeneration !== run.company.accountingGeneration
       ) {
         return client;
       }

@@ -4,7 +4,7 @@ import {encryptSettings} from '../../accounting/settingsCipher.js';
 import {unlinkCatalog} from '../../models/catalogModel.js';
 import {updateCompany} from '../../models/companyModel.js';
 import {
-  hasWaitingOrders,
+  countWaitingOrders,
   unlinkRejectedOrders,
 } from '../../models/forwardingModel.js';
 import {withCompanyLock} from '../../models/revisionModel.js';
@@ -53,7 +53,7 @@ export async function testConnection(context, settings) {
 }
 
 async function leaveDatabase(transaction, company) {
-  if (await hasWaitingOrders(transaction, company.id)) {
+  if ((await countWaitingOrders(transaction, company.id)) > 0) {
     throw new ApiError(
       'ACCOUNTING_ORDERS_WAITING',
       'isNewDatabase is refused while orders are queued, sent or being cancelled.',

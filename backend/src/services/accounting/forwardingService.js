@@ -9,8 +9,7 @@ import {
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
 import {enqueueForwarding} from '../../models/jobModel.js';
-import {findRecord} from '../../models/recordModel.js';
-import {withCompanyLock} from '../../models/revisionModel.js';
+import {withCompanyLock, withCurrentRow} from '../../models/revisionModel.js';
 import {createRun, reportFailure} from './accountingRun.js';
 import {forwardClient} from './clientForwarding.js';
 import {forwardOrder} from './orderForwarding.js';
@@ -33,21 +32,23 @@ async function findDueWork(database, companyId) {
 }
 
 function postponeRecord({database}, {table, row}) {
-  return withCompanyLock(database, row.companyId, async transaction => {
-    const storedRow = await findRecord(
-      transaction,
-      table,
-      row.companyId,
-      row.id,
-    );
-    if (isSameInstant(storedRow.nextAttemptAt, row.nextAttemptAt)) {
-      const failureCount = storedRow.failureCount + 1;
-      await updateInternalColumns(transaction, table, row, {
-        failureCount,
-        nextAttemptAt: getTimeAfter(transaction, getRetryDelayMs(failureCount)),
-      });
-    }
-  });
+  return withCurrentRow(
+    database,
+    table,
+    row,
+    async (transaction, storedRow) => {
+      if (isSameInstant(storedRow.nextAttemptAt, row.nextAttemptAt)) {
+        const failureCount = storedRow.failureCount + 1;
+        await updateInternalColumns(transaction, table, row, {
+          failureCount,
+          nextAttemptAt: getTimeAfter(
+            transaction,
+            getRetryDelayMs(failureCount),
+          ),
+        });
+      }
+    },
+  );
 }
 
 /**

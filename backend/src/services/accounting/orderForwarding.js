@@ -5,7 +5,7 @@ import {
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
 import {findRecord} from '../../models/recordModel.js';
-import {withCompanyLock} from '../../models/revisionModel.js';
+import {withCurrentRow} from '../../models/revisionModel.js';
 import {forwardClient, getClientExternalId} from './clientForwarding.js';
 import {isStaleRejection, saveOrderResult} from './orderResults.js';
 
@@ -51,21 +51,20 @@ function findMissingLink(order, client, document) {
  * A cancel takes the same lock, so either it sees `changes` or this sees it.
  */
 function recordProgress({database}, sentOrder, changes) {
-  return withCompanyLock(database, sentOrder.companyId, async transaction => {
-    const order = await findRecord(
-      transaction,
-      'orders',
-      sentOrder.companyId,
-      sentOrder.id,
-    );
-    const isUnchanged = ['status', 'version', 'remoteId'].every(
-      column => order[column] === sentOrder[column],
-    );
-    if (isUnchanged) {
-      await updateInternalColumns(transaction, 'orders', order, changes);
-    }
-    return isUnchanged && !order.cancelRequested;
-  });
+  return withCurrentRow(
+    database,
+    'orders',
+    sentOrder,
+    async (transaction, order) => {
+      const isUnchanged = ['status', 'version', 'remoteId'].every(
+        column => order[column] === sentOrder[column],
+      );
+      if (isUnchanged) {
+        await updateInternalColumns(transaction, 'orders', order, changes);
+      }
+      return isUnchanged && !order.cancelRequested;
+    },
+  );
 }
 
 /** Returns accounting's result, or null if the order changed meanwhile. */

@@ -1,3 +1,4 @@
+import {isFinalStatus} from '@routebook/domain';
 import {AccountingError} from '../../accounting/AccountingError.js';
 import {externalMoneySchema} from '../../accounting/catalogRows.js';
 import {publishEvent} from '../../models/eventModel.js';
@@ -5,13 +6,11 @@ import {
   getTimeAfter,
   updateInternalColumns,
 } from '../../models/forwardingModel.js';
-import {findRecord} from '../../models/recordModel.js';
-import {updateSyncedRow, withCompanyLock} from '../../models/revisionModel.js';
+import {updateSyncedRow, withCurrentRow} from '../../models/revisionModel.js';
 import {sanitizeText} from './accountingRun.js';
 
 const FIRST_POLL_DELAY_MS = 1000;
 const MAX_POLL_DELAY_MS = 5 * 60 * 1000;
-const FINAL_STATUSES = ['accepted', 'cancelled'];
 const HELD_ORDER_TEXT =
   'The server was restored from a backup, and accounting does not have this order. Check it, then resend or cancel it.';
 
@@ -74,36 +73,35 @@ export async function saveOrderResult({database}, sentOrder, result) {
     );
   }
   const {companyId, repId} = sentOrder;
-  await withCompanyLock(database, companyId, async transaction => {
-    const order = await findRecord(
-      transaction,
-      'orders',
-      companyId,
-      sentOrder.id,
-    );
-    if (
-      FINAL_STATUSES.includes(order.status) ||
-      isStaleRejection(order, result) ||
-      isStaleHold(order, sentOrder, result)
-    ) {
-      return;
-    }
-    const scheduleChanges = getScheduleChanges(transaction, order, result);
-    if (order.status === 'sent' && result.status === 'pending') {
-      await updateInternalColumns(
-        transaction,
-        'orders',
-        order,
-        scheduleChanges,
-      );
-      return;
-    }
-    await updateSyncedRow(transaction, 'orders', order, {
-      ...getOrderChanges(result),
-      ...scheduleChanges,
-      isHeld: result.status === 'held',
-      updatedAt: transaction.fn.now(),
-    });
-    await publishEvent(transaction, {companyId, type: 'order', repId});
-  });
+  await withCurrentRow(
+    database,
+    'orders',
+    sentOrder,
+    async (transaction, order) => {
+      if (
+        isFinalStatus(order.status) ||
+        isStaleRejection(order, result) ||
+        isStaleHold(order, sentOrder, result)
+      ) {
+        return;
+      }
+      const scheduleChanges = getScheduleChanges(transaction, order, result);
+      if (order.status === 'sent' && result.status === 'pending') {
+        await updateInternalColumns(
+          transaction,
+          'orders',
+          order,
+          scheduleChanges,
+        );
+        return;
+      }
+      await updateSyncedRow(transaction, 'orders', order, {
+        ...getOrderChanges(result),
+        ...scheduleChanges,
+        isHeld: result.status === 'held',
+        updatedAt: transaction.fn.now(),
+      });
+      await publishEvent(transaction, {companyId, type: 'order', repId});
+    },
+  );
 }

@@ -1,6 +1,5 @@
 import {currencySchema} from '@routebook/domain';
-import {beginRefresh} from '../../models/catalogModel.js';
-import {updateCompany} from '../../models/companyModel.js';
+import {beginRefresh, updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {
   findNextForwardingTime,

@@ -4,7 +4,11 @@
  * order is held, which means looked up in accounting but not submitted, until
  * its sender's phone or a resend releases it.
  */
-import {calculateOrderTotals, formatInvoiceNumber} from '@routebook/domain';
+import {
+  calculateOrderTotals,
+  formatInvoiceNumber,
+  isFinalStatus,
+} from '@routebook/domain';
 import {updateCompany} from '../../models/companyModel.js';
 import {publishEvent} from '../../models/eventModel.js';
 import {enqueueForwarding} from '../../models/jobModel.js';
@@ -16,7 +20,6 @@ import {assertKnownIds} from '../references.js';
 import {serializeOrder} from '../serializers.js';
 import {withRecoveryLock} from './recoveryAccess.js';
 
-const FINAL_STATUSES = ['accepted', 'cancelled'];
 const INVOICE_NO_PATTERN = /^[1-9]\d{0,8}$/;
 
 /** The lines keep the copy's names: a product may have left accounting since. */
@@ -50,7 +53,7 @@ function isNewerCopy(copy, order) {
 }
 
 function getStateChanges(order, copy) {
-  if (FINAL_STATUSES.includes(order.status) || order.cancelRequested) {
+  if (isFinalStatus(order.status) || order.cancelRequested) {
     return {};
   }
   if (copy.status === 'cancelled' || copy.cancelRequested) {
