@@ -1,4 +1,4 @@
-import {buildCatalog} from '../dev/testing/connectedCompany.js';
+import {buildCatalog} from '../dev/testing/index.js';
 import {getButton, getVisibleText} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {

@@ -1,5 +1,5 @@
 import {addDaysToKey, getTodayKey} from '@routebook/domain';
-import {buildCatalog} from '../dev/testing/connectedCompany.js';
+import {buildCatalog} from '../dev/testing/index.js';
 import {getButton} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {getOrderStatus} from './support/orderSteps.js';

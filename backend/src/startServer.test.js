@@ -1,10 +1,7 @@
-import {execFileSync} from 'node:child_process';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {
   buildOrderUpload,
   createApiClient,
+  createTestCertificate,
   createTestDatabase,
   createTestEnvironment,
   getBaseDatabaseUrl,
@@ -61,19 +58,13 @@ describe('startup', () => {
 
 describe('TLS', () => {
   function readTlsConfig() {
-    const directory = mkdtempSync(path.join(tmpdir(), 'routebook-tls-'));
-    const options =
-      'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -out cert.pem -keyout key.pem';
-    execFileSync('openssl', options.split(' '), {
-      cwd: directory,
-      stdio: 'pipe',
-    });
+    const certificate = createTestCertificate();
     const {tls} = readConfig({
       ...createTestEnvironment(server.config.databaseUrl),
-      TLS_CERT_FILE: path.join(directory, 'cert.pem'),
-      TLS_KEY_FILE: path.join(directory, 'key.pem'),
+      TLS_CERT_FILE: certificate.certFile,
+      TLS_KEY_FILE: certificate.keyFile,
     });
-    rmSync(directory, {recursive: true});
+    certificate.remove();
     return {...server.config, host: 'localhost', tls};
   }
 

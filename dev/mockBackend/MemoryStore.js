@@ -1,16 +1,9 @@
-export const TABLE_NAMES = [
-  'users',
-  'clients',
-  'products',
-  'plans',
-  'routes',
-  'orders',
-];
+import {SYNCED_TABLES} from '../../backend/src/models/syncModel.js';
 
 /** One company's records, each with the revision of its last write. */
 export class MemoryStore {
   revision = 0;
-  tables = Object.fromEntries(TABLE_NAMES.map(name => [name, new Map()]));
+  tables = Object.fromEntries(SYNCED_TABLES.map(name => [name, new Map()]));
 
   constructor(company) {
     this.company = company;

@@ -15,9 +15,9 @@ import {
   rejectUnknownRoute,
   sendError,
 } from '../../backend/src/middleware/errors.js';
+import {SYNCED_TABLES} from '../../backend/src/models/syncModel.js';
 import {ApiError, parseInput} from '../../backend/src/utils/ApiError.js';
 import {TEST_PASSWORD} from '../testing/testCompany.js';
-import {TABLE_NAMES} from './MemoryStore.js';
 import {cancelOrder, requireRecord, saveOrder} from './mockOrders.js';
 
 const OUTCOMES = {
@@ -55,7 +55,7 @@ function buildSyncPage(store, user, since = '') {
     const ownerId = tableName === 'users' ? record.id : record.repId;
     return user.role === 'supervisor' || !ownerId || ownerId === user.id;
   };
-  const lists = TABLE_NAMES.map(tableName => [
+  const lists = SYNCED_TABLES.map(tableName => [
     tableName,
     store
       .list(tableName)
@@ -112,7 +112,7 @@ export function createMockApp({store, settings, publishEvent}) {
     next();
   });
 
-  app.post('/auth/logout', (request, response) => response.sendStatus(204));
+  app.post('/auth/logout', (request, response) => response.json({}));
   app.post('/company/accounting/refresh', (request, response) =>
     response.status(202).json({}),
   );

@@ -3,7 +3,10 @@ import {
   createApiClient,
   TEST_PASSWORD,
 } from '../testing/index.js';
+import {openTestPhone} from '../testing/testPhone.js';
 import {startMockBackend} from './startMockBackend.js';
+
+const LOGIN = {email: 'dana@example.com', password: TEST_PASSWORD};
 
 let backend;
 let api;
@@ -14,7 +17,7 @@ beforeEach(async () => {
   backend = await startMockBackend();
   const login = await createApiClient(backend.url)
     .post('/auth/login')
-    .send({email: 'dana@example.com', password: TEST_PASSWORD});
+    .send(LOGIN);
   api = createApiClient(backend.url, login.body.token);
   firstPage = (await api.get('/sync')).body;
   upload = buildOrderUpload(firstPage);
@@ -65,4 +68,14 @@ test('a refused order keeps its number when a resend is accepted', async () => {
     status: 'accepted',
     errorText: null,
   });
+});
+
+test('the app signs in, syncs and gets an order accepted', async () => {
+  const phone = await openTestPhone({serverUrl: backend.url, user: LOGIN});
+
+  const order = await phone
+    .waitForStatus(await phone.sendOrder(), 'accepted')
+    .finally(() => phone.stop());
+
+  expect(order.externalDocNo).toMatch(/^SO-/);
 });

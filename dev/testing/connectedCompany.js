@@ -2,31 +2,27 @@ import {createId} from '@routebook/domain';
 import {findCompany} from '../../backend/src/models/companyModel.js';
 import {getCompanyRecord} from '../../backend/src/services/companyService.js';
 import {startMockAccounting} from '../mockAccounting/startMockAccounting.js';
-import {buildOrderUpload, seedCompany} from './testCompany.js';
+import {buildCatalog} from './testCatalog.js';
+import {seedCompany} from './testCompany.js';
+import {buildOrderUpload} from './testOrders.js';
 import {waitUntil} from './waitUntil.js';
 
-export function buildCatalog({productCount = 3, clientCount = 2} = {}) {
-  return {
-    products: Array.from({length: productCount}, (_, index) => ({
-      externalId: `P${index + 1}`,
-      sku: `SKU-${index + 1}`,
-      name: `Product ${index + 1}`,
-      unit: 'kg',
-      price: '10.00',
-      balance: '100',
-    })),
-    clients: Array.from({length: clientCount}, (_, index) => ({
-      externalId: `C${index + 1}`,
-      name: `Client ${index + 1}`,
-      address: `${index + 1} Market Street`,
-      debt: '0.00',
-      overdueDebt: '0.00',
-    })),
-  };
+function waitForRefresh({database}, companyId) {
+  return waitUntil(async () => {
+    const row = await findCompany(database, companyId);
+    return !row.isRefreshRequested && row.nextRefreshAt > new Date();
+  });
+}
+
+/** Connects as an admin does, and waits for the catalog refresh. */
+export async function connectAccounting(server, admin, {connection}) {
+  await admin.api.put('/company/accounting').send(connection).expect(200);
+  await waitForRefresh(server, admin.companyId);
 }
 
 /** Returns the row of `company` with functions that drive and read its data. */
-export function addCompanyActions({database}, company) {
+export function addCompanyActions(server, company) {
+  const {database} = server;
   const companyId = company.id;
   const selectRows = table => database(table).where({companyId});
 
@@ -40,19 +36,9 @@ export function addCompanyActions({database}, company) {
     getRecord: async () =>
       getCompanyRecord(database, await actions.getCompanyRow(), company.admin),
 
-    waitForRefresh: () =>
-      waitUntil(async () => {
-        const row = await actions.getCompanyRow();
-        return !row.isRefreshRequested && row.nextRefreshAt > new Date();
-      }),
-
-    async connect(connection) {
-      await company.admin.api
-        .put('/company/accounting')
-        .send(connection)
-        .expect(200);
-      await actions.waitForRefresh();
-    },
+    waitForRefresh: () => waitForRefresh(server, companyId),
+    connect: connection =>
+      connectAccounting(server, company.admin, {connection}),
 
     /** "Sync now": also retries waiting orders. */
     async refresh() {
@@ -108,17 +94,4 @@ export async function startConnectedCompany(server, mockOptions) {
   const company = addCompanyActions(server, await seedCompany(server));
   await company.connect(accounting.connection);
   return {company, accounting};
-}
-
-/** A step that a mock waits in: `pause()` blocks until the test calls `resume()`. */
-export function createBreakpoint() {
-  const breakpoint = {};
-  const resumed = new Promise(resolve => (breakpoint.resume = resolve));
-  breakpoint.reached = new Promise(resolve => {
-    breakpoint.pause = () => {
-      resolve();
-      return resumed;
-    };
-  });
-  return breakpoint;
 }

@@ -1,7 +1,6 @@
-/* global afterAll, afterEach, beforeAll, beforeEach */
-import {startConnectedCompany} from './connectedCompany.js';
+/* global afterEach, beforeEach */
+import {setUpConnectedCompany} from './serverFixture.js';
 import {openTestPhone} from './testPhone.js';
-import {startTestServer} from './testServer.js';
 
 /**
  * Registers Jest hooks that give each test a connected company and its rep's
@@ -11,6 +10,7 @@ import {startTestServer} from './testServer.js';
 export function setUpConnectedPhone() {
   const openPhones = [];
   const fixture = {
+    ...setUpConnectedCompany(),
     async openPhone(user) {
       const phone = await openTestPhone({serverUrl: fixture.server.url, user});
       openPhones.push(phone);
@@ -18,18 +18,10 @@ export function setUpConnectedPhone() {
     },
   };
 
-  beforeAll(async () => {
-    fixture.server = await startTestServer();
-  });
   beforeEach(async () => {
-    Object.assign(fixture, await startConnectedCompany(fixture.server));
     fixture.phone = await fixture.openPhone(fixture.company.rep);
   });
-  afterEach(async () => {
-    await Promise.all(openPhones.splice(0).map(phone => phone.stop()));
-    await fixture.accounting.close();
-  });
-  afterAll(() => fixture.server.stop());
+  afterEach(() => Promise.all(openPhones.splice(0).map(phone => phone.stop())));
 
   return fixture;
 }

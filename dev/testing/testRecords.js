@@ -4,35 +4,7 @@ import {
   withCompanyLock,
 } from '../../backend/src/models/revisionModel.js';
 import {toOrderRow, toPlanRow, toRouteRow} from './rowBuilders.js';
-import {insertRows} from './testCompany.js';
-import {waitUntil} from './waitUntil.js';
-
-/** Connects as an admin does, and waits for the first catalog refresh. */
-export async function connectAccounting({database}, admin, accounting) {
-  await admin.api
-    .put('/company/accounting')
-    .send(accounting.connection)
-    .expect(200);
-  await waitUntil(() =>
-    database('companies')
-      .where({id: admin.companyId})
-      .whereNotNull('catalogRefreshedAt')
-      .first(),
-  );
-}
-
-/** Returns the server's `{products, clients}`, each in `externalId` order. */
-export async function readCatalog({database}, companyId) {
-  const readTable = table =>
-    database(table)
-      .where({companyId, archived: false})
-      .whereNotNull('externalId')
-      .orderBy('externalId');
-  return {
-    products: await readTable('products'),
-    clients: await readTable('clients'),
-  };
-}
+import {insertRows} from './testRows.js';
 
 /**
  * Stores past orders without sending them to accounting. Each is `{rep, client,

@@ -11,6 +11,7 @@ import {
   waitUntil,
 } from '../../../dev/testing/index.js';
 import {connectClient} from '../config/database.js';
+import {updateCompany} from '../models/companyModel.js';
 import {EVENT_CHANNEL} from '../models/eventModel.js';
 import {startJobs, sweepCompanies} from './startJobs.js';
 
@@ -31,8 +32,8 @@ afterEach(async () => {
   await server.stop();
 });
 
-function getSubmissionCount() {
-  return accounting.requests.filter(({method}) => method === 'PUT').length;
+function getSubmissionCount({requests} = accounting) {
+  return requests.filter(({method}) => method === 'PUT').length;
 }
 
 /** Sends an order and holds its call to accounting. */
@@ -81,11 +82,7 @@ test('more hanging companies than pooled connections block no other', async () =
     await hangingCompany.connect(hangingAccounting.connection);
     await hangingCompany.sendOrder();
   }
-  await waitUntil(
-    () =>
-      hangingAccounting.requests.filter(({method}) => method === 'PUT')
-        .length === hangingCount,
-  );
+  await waitUntil(() => getSubmissionCount(hangingAccounting) === hangingCount);
 
   await company.waitForOrder(await company.sendOrder(), {status: 'accepted'});
 
@@ -141,7 +138,17 @@ test('the sweep finishes an order after every database connection was cut', asyn
   expect(accounting.getDocuments()).toHaveLength(1);
 });
 
-test('an order that changed during a run keeps its turn', async () => {
+test('the periodic sweep refreshes a catalog that is due', async () => {
+  accounting.catalog.products[0].balance = '7';
+  await updateCompany(server.database, company.id, {
+    nextRefreshAt: new Date(0),
+  });
+
+  await company.waitForRefresh();
+  expect((await company.getRows('products'))[0].balance).toBe('7');
+});
+
+test('an order that changed during a run keeps its position in the queue', async () => {
   await stopJobs();
   const orders = [
     await company.sendOrder(),

@@ -1,25 +1,9 @@
-import {
-  createBreakpoint,
-  startConnectedCompany,
-  startTestServer,
-  waitUntil,
-} from '../../../../dev/testing/index.js';
+import {createBreakpoint, waitUntil} from '../../../../dev/testing/index.js';
+import {setUpConnectedCompany} from '../../../../dev/testing/serverFixture.js';
 import {sweepCompanies} from '../../jobs/startJobs.js';
 import {updateCompany} from '../../models/companyModel.js';
 
-let server;
-let company;
-let accounting;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-beforeEach(async () => {
-  ({company, accounting} = await startConnectedCompany(server, {hangMs: 0}));
-});
-afterEach(() => accounting.close());
+const {server, company, accounting} = setUpConnectedCompany({hangMs: 0});
 
 function getMinutesUntil(instant) {
   return Math.round((instant - Date.now()) / 60000);

@@ -1,22 +1,7 @@
-import {
-  createBreakpoint,
-  startConnectedCompany,
-  startTestServer,
-} from '../../../../dev/testing/index.js';
+import {createBreakpoint} from '../../../../dev/testing/index.js';
+import {setUpConnectedCompany} from '../../../../dev/testing/serverFixture.js';
 
-let server;
-let company;
-let accounting;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-beforeEach(async () => {
-  ({company, accounting} = await startConnectedCompany(server, {hangMs: 0}));
-});
-afterEach(() => accounting.close());
+const {company, accounting} = setUpConnectedCompany({hangMs: 0});
 
 function getDocumentStatuses() {
   return accounting.getDocuments().map(document => document.status);

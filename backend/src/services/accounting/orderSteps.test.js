@@ -1,23 +1,15 @@
 /** The steps between `prepareOrder` and `confirmOrder`, on a scripted connector. */
-import {
-  addCompanyActions,
-  seedCompanyWithCatalog,
-  startTestServer,
-} from '../../../../dev/testing/index.js';
+import {addCompanyActions} from '../../../../dev/testing/index.js';
+import {setUpServerFixture} from '../../../../dev/testing/serverFixture.js';
 import {forwardOrder} from './orderForwarding.js';
 
-let server;
+const {server, company: seededCompany} = setUpServerFixture();
 let company;
 let order;
 let connector;
 
-beforeAll(async () => {
-  server = await startTestServer({areJobsEnabled: false});
-});
-afterAll(() => server.stop());
-
 beforeEach(async () => {
-  company = addCompanyActions(server, await seedCompanyWithCatalog(server));
+  company = addCompanyActions(server, seededCompany);
   order = await company.getRow('orders', await company.sendOrder());
   connector = {
     prepareOrder: jest.fn(async () => ({status: 'prepared', remoteId: 7})),

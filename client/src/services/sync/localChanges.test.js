@@ -1,3 +1,4 @@
+import {createId} from '@routebook/domain';
 import {
   answerWithError,
   setUpConnectedPhone,
@@ -54,6 +55,38 @@ test('a route edit and an offline check-in are both kept', async () => {
   ];
   expect((await findRoute(phone)).stops).toMatchObject(expectedStops);
   expect((await findRoute(supervisorPhone)).stops).toMatchObject(expectedStops);
+});
+
+test('an offline check-in counts when its route is stored under another id', async () => {
+  const {supervisor} = fixture.company;
+  const phone = await fixture.openPhone(supervisor);
+  const [client] = await phone.listClients();
+  const key = {repId: supervisor.id, date: DATE};
+  const findOwnRoute = () =>
+    routeRepository.findByRepAndDate(
+      phone.session.database,
+      supervisor.id,
+      DATE,
+    );
+  phone.controls.setOnline(false);
+  await phone.session.commitChange(transaction =>
+    saveRoute(transaction, {...key, clientIds: [client.id]}),
+  );
+  const [stop] = (await findOwnRoute()).stops;
+  const visit = {status: 'visited', checkInAt: new Date().toISOString()};
+  await phone.session.commitChange(transaction =>
+    saveCheckIn(transaction, stop, visit),
+  );
+  const id = createId();
+  await supervisor.api
+    .put(`/routes/${id}`)
+    .send({...key, stops: []})
+    .expect(200);
+
+  phone.controls.setOnline(true);
+  await phone.sync();
+
+  expect(await findOwnRoute()).toMatchObject({id, stops: [visit]});
 });
 
 test('a pull brings a new debt and keeps an unsent note', async () => {
