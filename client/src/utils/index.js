@@ -1,6 +1,6 @@
 export * from './dateFormat';
 export * from './errorText';
-export * from './fileErrorText';
+
 export * from './locationFormat';
 export * from './numberFormat';
 export * from './roleFormat';

@@ -33,7 +33,7 @@ function NoResultsView({onClearFilters}) {
 
 /**
  * Renders a `usePagedQuery` result in every state. With no items it shows
- * `empty`, or "Nothing found" if `isFiltered`. Rows form one card if
+ * `empty`, or `noResults` if `isFiltered`. Rows form one card if
  * `isGrouped`, and are spaced apart otherwise. `header` scrolls with the rows
  * and remounts when the list becomes empty, so keep a search field outside.
  */
@@ -43,6 +43,7 @@ export function PagedList({
   isGrouped = true,
   isFiltered = false,
   onClearFilters,
+  noResults = <NoResultsView onClearFilters={onClearFilters} />,
   empty,
   header,
   onRefresh,
@@ -61,11 +62,7 @@ export function PagedList({
     if (isLoading) {
       return <SkeletonList />;
     }
-    return isFiltered ? (
-      <NoResultsView onClearFilters={onClearFilters} />
-    ) : (
-      empty
-    );
+    return isFiltered ? noResults : empty;
   }
 
   function renderRow(info) {

@@ -3,7 +3,7 @@ import {showErrorToast} from '../Toast/Toast';
 
 /**
  * Ignores presses while the promise of the last `onPress` is pending, and
- * shows its rejection in a toast.
+ * shows its error in a toast.
  */
 export function useGuardedPress(onPress) {
   // Two taps can arrive before the next render, so state alone is no guard.
@@ -14,14 +14,13 @@ export function useGuardedPress(onPress) {
     if (isPendingRef.current) {
       return;
     }
-    const result = onPress?.();
-    if (!result?.then) {
-      return;
-    }
-    isPendingRef.current = true;
-    setIsPending(true);
     try {
-      await result;
+      const result = onPress?.();
+      if (result?.then) {
+        isPendingRef.current = true;
+        setIsPending(true);
+        await result;
+      }
     } catch (error) {
       showErrorToast(error);
     } finally {

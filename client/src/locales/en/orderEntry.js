@@ -22,7 +22,6 @@ export const orderEntry = {
   },
   clientPicker: {
     title: 'Choose a client',
-    search: 'Name, address or phone',
     noResultsMessage: 'Check the spelling, or add them as a new client.',
     newClient: 'New client',
     emptyTitle: 'Add your first client',

@@ -24,7 +24,6 @@ export const orderEntry = {
   },
   clientPicker: {
     title: 'Выберите клиента',
-    search: 'Название, адрес или телефон',
     noResultsMessage: 'Проверьте написание или добавьте нового клиента.',
     newClient: 'Новый клиент',
     emptyTitle: 'Добавьте первого клиента',

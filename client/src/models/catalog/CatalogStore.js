@@ -39,11 +39,6 @@ export class CatalogStore {
     return productRepository.findById(this.database, id);
   }
 
-  /** Returns a Map from id to product. */
-  findProducts(ids) {
-    return productRepository.findByIds(this.database, ids);
-  }
-
   /** Returns the active product with a scanned or typed `barcode`, or null. */
   async findProductByBarcode(barcode) {
     for (const variant of getBarcodeVariants(barcode)) {

@@ -90,12 +90,6 @@ export class SalesOrderStore {
     return saveDraft(this.session, order, options);
   }
 
-  deleteDraft(id) {
-    return this.database.runTransaction(transaction =>
-      orderRepository.removeDraft(transaction, id),
-    );
-  }
-
   sendOrder(order) {
     return sendOrder(this.session, order);
   }

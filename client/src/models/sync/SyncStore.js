@@ -20,10 +20,6 @@ export class SyncStore {
     makeObservable(this, {pullState: observableStruct});
   }
 
-  get isSyncing() {
-    return this.engine.isSyncing;
-  }
-
   /** Why the last sync failed, or null. */
   get error() {
     return this.engine.pullError ?? this.engine.pushError;

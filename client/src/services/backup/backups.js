@@ -9,7 +9,7 @@ const BACKUP_MIME_TYPE = 'application/gzip';
 const SUMMARY_TABLES = ['products', 'clients', 'orders'];
 
 /** Reads in one transaction, so that no write falls between two tables. */
-export function createBackup(database, createdAt) {
+function createBackup(database, createdAt) {
   return database.runTransaction(
     async transaction => {
       const company = await metadataRepository.get(transaction, 'company');

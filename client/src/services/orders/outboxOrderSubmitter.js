@@ -4,7 +4,7 @@ import {outboxRepository} from '../../repositories/outboxRepository';
 import {parseInput} from '../AppError';
 
 /** Returns the body of `POST /orders` for `order`. */
-export function toOrderUpload(order) {
+function toOrderUpload(order) {
   return {...parseInput(orderUploadSchema, order), createdAt: order.createdAt};
 }
 

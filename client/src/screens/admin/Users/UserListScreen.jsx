@@ -14,13 +14,15 @@ import {
 import {SCREENS, SPACING} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatRole} from '../../../utils';
 import {OfflineNotice} from '../OfflineNotice';
 import {UserStatusBadge} from './UserStatusBadge';
 
 export const UserListScreen = observer(function UserListScreen({navigation}) {
   const {t} = useTranslation();
-  const {adminStore, companyStore, syncStore} = useStores();
+  const {adminStore, companyStore} = useStores();
+  const refresh = useSyncRefresh();
   const query = useLiveQuery(
     useCallback(() => adminStore.listUsers(), [adminStore]),
   );
@@ -57,7 +59,7 @@ export const UserListScreen = observer(function UserListScreen({navigation}) {
           onPress={() => navigation.navigate(SCREENS.userInvite)}
         />
       }
-      onRefresh={() => syncStore.syncNow()}>
+      onRefresh={refresh}>
       <OfflineNotice />
       <QueryView query={query}>
         {users => <RowGroup>{users.map(renderUser)}</RowGroup>}

@@ -16,6 +16,7 @@ import {
 import {SPACING} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatRole} from '../../../utils';
 import {OfflineNotice} from '../OfflineNotice';
 import {DeactivationSheet} from './DeactivationSheet';
@@ -115,7 +116,8 @@ function UserIdentity({user}) {
 
 export function UserScreen({route}) {
   const {t} = useTranslation();
-  const {adminStore, syncStore} = useStores();
+  const {adminStore} = useStores();
+  const refresh = useSyncRefresh();
   const {userId} = route.params;
   const [invitation, setInvitation] = useState(null);
   const query = useLiveQuery(
@@ -128,7 +130,7 @@ export function UserScreen({route}) {
   return (
     <ScreenContainer
       header={<ScreenHeader title={t('admin.user.title')} />}
-      onRefresh={() => syncStore.syncNow()}>
+      onRefresh={refresh}>
       <OfflineNotice />
       <QueryView
         query={query}

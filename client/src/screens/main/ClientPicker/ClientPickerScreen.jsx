@@ -1,21 +1,17 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ClientRow,
   EmptyListView,
   IconButton,
-  ListToolbar,
-  PagedList,
   ScreenContainer,
   ScreenHeader,
-  SearchField,
   showErrorToast,
 } from '../../../components';
 import {SCREENS} from '../../../constants';
-import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
-import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
+import {ClientSearchList} from '../Clients/ClientSearchList';
 
 /**
  * Starts an order for the chosen client or, with the `isChanging` parameter,
@@ -29,14 +25,6 @@ export const ClientPickerScreen = observer(function ClientPickerScreen({
   const {clientStore, companyStore, salesOrderStore} = useStores();
   const {isChanging, createdClientId} = route.params ?? {};
   const {currency} = companyStore;
-  const refresh = useSyncRefresh();
-  const [query, setQuery] = useState('');
-  const clients = usePagedQuery(
-    useCallback(
-      page => clientStore.searchClients({query}, page),
-      [clientStore, query],
-    ),
-  );
 
   const selectClient = useCallback(
     async client => {
@@ -78,29 +66,20 @@ export const ClientPickerScreen = observer(function ClientPickerScreen({
           right={<IconButton {...newClientAction} />}
         />
       }>
-      <ListToolbar>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('orderEntry.clientPicker.search')}
-        />
-      </ListToolbar>
-      <PagedList
-        query={clients}
-        onRefresh={refresh}
+      <ClientSearchList
         empty={
           <EmptyListView
-            icon={query ? 'magnify' : 'storefront-outline'}
-            title={t(
-              query
-                ? 'common.states.noResultsTitle'
-                : 'orderEntry.clientPicker.emptyTitle',
-            )}
-            message={t(
-              query
-                ? 'orderEntry.clientPicker.noResultsMessage'
-                : 'orderEntry.clientPicker.emptyMessage',
-            )}
+            icon="storefront-outline"
+            title={t('orderEntry.clientPicker.emptyTitle')}
+            message={t('orderEntry.clientPicker.emptyMessage')}
+            action={newClientAction}
+          />
+        }
+        noResults={
+          <EmptyListView
+            icon="magnify"
+            title={t('common.states.noResultsTitle')}
+            message={t('orderEntry.clientPicker.noResultsMessage')}
             action={newClientAction}
           />
         }

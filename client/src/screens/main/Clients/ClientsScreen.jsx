@@ -1,37 +1,23 @@
 import {observer} from 'mobx-react-lite';
-import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ClientRow,
   EmptyListView,
   IconButton,
-  ListToolbar,
-  PagedList,
   ScreenContainer,
   ScreenHeader,
-  SearchField,
 } from '../../../components';
 import {SCREENS} from '../../../constants';
 import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
-import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
-import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {ArchiveLink} from '../Archive/ArchiveLink';
+import {ClientSearchList} from './ClientSearchList';
 
 export const ClientsScreen = observer(function ClientsScreen({navigation}) {
   const {t} = useTranslation();
-  const {clientStore, companyStore} = useStores();
+  const {companyStore} = useStores();
   const {isFreeMode, currency} = companyStore;
-  const refresh = useSyncRefresh();
   const timestamp = useCatalogTimestamp('clients.list.asOf');
-  const [query, setQuery] = useState('');
-  const clients = usePagedQuery(
-    useCallback(
-      page => clientStore.searchClients({query}, page),
-      [clientStore, query],
-    ),
-  );
-  const isFiltered = query !== '';
 
   const addClient = () => navigation.navigate(SCREENS.clientEdit);
   const importAction = {
@@ -56,15 +42,7 @@ export const ClientsScreen = observer(function ClientsScreen({navigation}) {
           }
         />
       }>
-      <ListToolbar>
-        <SearchField
-          placeholder={t('clients.list.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </ListToolbar>
-      <PagedList
-        query={clients}
+      <ClientSearchList
         renderItem={({item}) => (
           <ClientRow
             client={item}
@@ -74,8 +52,6 @@ export const ClientsScreen = observer(function ClientsScreen({navigation}) {
             }
           />
         )}
-        isFiltered={isFiltered}
-        onClearFilters={() => setQuery('')}
         empty={
           <EmptyListView
             icon="storefront-outline"
@@ -89,7 +65,6 @@ export const ClientsScreen = observer(function ClientsScreen({navigation}) {
             secondaryAction={isFreeMode && importAction}
           />
         }
-        onRefresh={refresh}
       />
     </ScreenContainer>
   );

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {ActionSheet, ListRow, showToast} from '../../../components';
-import {getFileErrorText} from '../../../utils';
+import {ActionSheet, ListRow} from '../../../components';
 
 /** A row that opens a sheet of `options`: `{value, label, description}`. */
 export function ChoiceRow({
@@ -13,14 +12,6 @@ export function ChoiceRow({
   ...rowProps
 }) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectValue(value) {
-    try {
-      onChange(value);
-    } catch (error) {
-      showToast(getFileErrorText(error), 'error');
-    }
-  }
 
   return (
     <>
@@ -40,7 +31,7 @@ export function ChoiceRow({
           label,
           description,
           isSelected: value === selectedValue,
-          onPress: () => value !== selectedValue && selectValue(value),
+          onPress: () => value !== selectedValue && onChange(value),
         }))}
       />
     </>

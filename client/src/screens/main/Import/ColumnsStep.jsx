@@ -14,7 +14,7 @@ import {LayoutChoices} from './LayoutChoices';
 import {SeparatorQuestion} from './SeparatorQuestion';
 import {shortenText} from './shortenText';
 
-const FieldRow = observer(({mapping, fieldName}) => {
+const FieldRow = observer(function FieldRow({mapping, fieldName}) {
   const {t} = useTranslation();
   const fieldLabel = t(`files.fields.${fieldName}`);
   const isRequired = fieldName === 'name';
@@ -53,7 +53,7 @@ const FieldRow = observer(({mapping, fieldName}) => {
   );
 });
 
-export const ColumnsStep = observer(({store, header}) => {
+export const ColumnsStep = observer(function ColumnsStep({store, header}) {
   const {t} = useTranslation();
   const {mapping} = store;
   const rowCount = mapping.table.rows.length;

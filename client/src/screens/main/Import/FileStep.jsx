@@ -2,8 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
-  Banner,
   EmptyListView,
+  ErrorBanner,
   ScreenContainer,
   ThemedText,
 } from '../../../components';
@@ -11,10 +11,10 @@ import {
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
 } from '../../../services/spreadsheet/limits';
-import {formatQuantity, getFileErrorText} from '../../../utils';
+import {formatQuantity} from '../../../utils';
 import {ExampleSheet} from './ExampleSheet';
 
-export const FileStep = observer(({store, header}) => {
+export const FileStep = observer(function FileStep({store, header}) {
   const {t} = useTranslation();
   const {entity, error, fileName} = store;
   return (
@@ -29,13 +29,10 @@ export const FileStep = observer(({store, header}) => {
           onPress={() => store.pickFile()}
         />
       }>
-      {error && (
-        <Banner
-          tone="error"
-          title={t('files.import.file.refused', {fileName})}
-          message={getFileErrorText(error)}
-        />
-      )}
+      <ErrorBanner
+        title={t('files.import.file.refused', {fileName})}
+        error={error}
+      />
       <EmptyListView
         icon="file-table-outline"
         title={t(`files.import.file.title.${entity}`)}

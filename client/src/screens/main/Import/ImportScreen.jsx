@@ -19,7 +19,7 @@ const STEP_COMPONENTS = {
 };
 
 /** `route.params.entity` is 'products' or 'clients'. */
-export const ImportScreen = observer(({route}) => {
+export const ImportScreen = observer(function ImportScreen({route}) {
   const {t} = useTranslation();
   const {dataFileStore} = useStores();
   const [store] = useState(() =>

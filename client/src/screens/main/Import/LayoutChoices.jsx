@@ -9,7 +9,7 @@ import {ChoiceRow} from './ChoiceRow';
 import {shortenText} from './shortenText';
 
 /** Lets the trader correct the guessed sheet, header row and encoding. */
-export const LayoutChoices = observer(({mapping}) => {
+export const LayoutChoices = observer(function LayoutChoices({mapping}) {
   const {t} = useTranslation();
   const {sheets, encoding} = mapping.spreadsheet;
   const headerOptions = mapping.sheet.rows

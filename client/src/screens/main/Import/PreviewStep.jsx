@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
   Banner,
+  ErrorBanner,
   ListRow,
   RowGroup,
   ScreenContainer,
@@ -10,14 +11,14 @@ import {
   SwitchRow,
 } from '../../../components';
 import {useStores} from '../../../hooks/useStores';
-import {formatPrice, formatQuantity, getErrorText} from '../../../utils';
+import {formatPrice, formatQuantity} from '../../../utils';
 import {SkippedRowList} from './SkippedRowList';
 import {SummaryTiles} from './SummaryTiles';
 
 const PREVIEW_ROW_COUNT = 5;
 
 /** A product or client as it will be stored. */
-const RecordRow = observer(({values, stored}) => {
+const RecordRow = observer(function RecordRow({values, stored}) {
   const {t} = useTranslation();
   const {currency} = useStores().companyStore;
   const record = {...stored, ...values};
@@ -35,7 +36,7 @@ const RecordRow = observer(({values, stored}) => {
   );
 });
 
-export const PreviewStep = observer(({store, header}) => {
+export const PreviewStep = observer(function PreviewStep({store, header}) {
   const {t} = useTranslation();
   const {entity, error, summary, entries, balanceDifferenceCount} = store;
   const hasRows = store.mapping.table.rows.length > 0;
@@ -62,13 +63,7 @@ export const PreviewStep = observer(({store, header}) => {
         )
       }>
       <SkippedRowList skippedRows={summary.skippedRows}>
-        {error && (
-          <Banner
-            tone="error"
-            title={t('files.import.preview.failed')}
-            message={getErrorText(error)}
-          />
-        )}
+        <ErrorBanner title={t('files.import.preview.failed')} error={error} />
         <SummaryTiles summary={summary} />
         {balanceDifferenceCount > 0 && (
           <RowGroup>

@@ -9,7 +9,7 @@ import {
 import {SkippedRowList} from './SkippedRowList';
 import {SummaryTiles} from './SummaryTiles';
 
-export const ReportStep = observer(({store, header}) => {
+export const ReportStep = observer(function ReportStep({store, header}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {skippedRows} = store.report;

@@ -5,7 +5,7 @@ import {EmptyListView, ProgressBar, ScreenContainer} from '../../../components';
 import {SPACING} from '../../../constants';
 import {formatPercent, formatQuantity} from '../../../utils';
 
-export const SavingStep = observer(({store, header}) => {
+export const SavingStep = observer(function SavingStep({store, header}) {
   const {t} = useTranslation();
   const {savedCount, totalCount} = store.progress;
   const percent = (100 * savedCount) / totalCount;

@@ -8,7 +8,7 @@ import {
   ThemedText,
 } from '../../../components';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
-import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {formatPrice, formatQuantity} from '../../../utils';
 import {addToOrder} from '../OrderEntry/addToOrder';
 import {formatDueReason} from './usualText';
@@ -81,7 +81,7 @@ export const PickerRow = observer(function PickerRow({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isStacked = useIsNarrowScreen();
+  const isStacked = useIsNarrow();
   const line = editor.findLine(product.id);
   const initialQty = product.usual?.usualQty ?? '1';
   const typeQuantity = () => onType({line, product, field: 'qty'});

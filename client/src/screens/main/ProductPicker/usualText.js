@@ -1,6 +1,6 @@
+import {DAYS_PER_WEEK} from '@routebook/domain';
 import {i18n} from '../../../locales';
 
-const DAYS_PER_WEEK = 7;
 /** "Every 14 days" reads well; from here on weeks are easier to picture. */
 const MIN_DAYS_SHOWN_AS_WEEKS = 21;
 

@@ -13,7 +13,7 @@ import {
   ScreenContainer,
   ScreenHeader,
 } from '../../../components';
-import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
@@ -22,7 +22,7 @@ import {OrderSummary} from './OrderSummary';
 import {useDetailActions} from './useDetailActions';
 
 function FooterButtons({actions}) {
-  const hasIcons = !useIsNarrowScreen();
+  const hasIcons = !useIsNarrow();
   return (
     <ButtonRow>
       {actions.map((action, index) => (

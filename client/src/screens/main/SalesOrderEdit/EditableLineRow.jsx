@@ -9,7 +9,7 @@ import {
   ThemedText,
 } from '../../../components';
 import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
-import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {formatMoney, formatPrice} from '../../../utils';
 import {getLineNotes} from './lineNotes';
 
@@ -29,7 +29,7 @@ export const EditableLineRow = observer(function EditableLineRow({
   const {t} = useTranslation();
   const styles = useStyles();
   // A narrow row has no room for the remove button, so minus removes the line.
-  const hasRemoveButton = !useIsNarrowScreen();
+  const hasRemoveButton = !useIsNarrow();
   const {name, unit, product} = line;
   const price = formatPrice(line.price, currency);
 

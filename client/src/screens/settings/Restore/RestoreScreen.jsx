@@ -2,30 +2,23 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
-  Banner,
   EmptyListView,
+  ErrorBanner,
   ScreenContainer,
   ScreenHeader,
 } from '../../../components';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useStores} from '../../../hooks/useStores';
-import {getFileErrorText} from '../../../utils';
 import {RestoreForm} from './RestoreForm';
 
 export function RestoreScreen() {
   const {t} = useTranslation();
   const {dataFileStore} = useStores();
   const [pickedBackup, setPickedBackup] = useState(null);
-  const [pickError, setPickError] = useState(null);
+  const picking = useAsyncAction(async () =>
+    setPickedBackup(await dataFileStore.pickBackup()),
+  );
   const header = <ScreenHeader title={t('files.restore.title')} />;
-
-  async function pickBackup() {
-    setPickError(null);
-    try {
-      setPickedBackup(await dataFileStore.pickBackup());
-    } catch (error) {
-      setPickError(error);
-    }
-  }
 
   if (pickedBackup) {
     return <RestoreForm header={header} {...pickedBackup} />;
@@ -37,16 +30,10 @@ export function RestoreScreen() {
         <ActionButton
           icon="folder-open-outline"
           label={t('files.restore.chooseFile')}
-          onPress={pickBackup}
+          onPress={picking.run}
         />
       }>
-      {pickError && (
-        <Banner
-          tone="error"
-          title={t('files.restore.refused')}
-          message={getFileErrorText(pickError)}
-        />
-      )}
+      <ErrorBanner title={t('files.restore.refused')} error={picking.error} />
       <EmptyListView
         icon="backup-restore"
         title={t('files.restore.introTitle')}

@@ -9,13 +9,12 @@ import {
   ListRow,
   RowGroup,
   SectionHeader,
-  showToast,
 } from '../../../components';
 import {SCREENS, useTheme} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useShareBackup} from '../../../hooks/useShareBackup';
 import {useStores} from '../../../hooks/useStores';
-import {formatDateTime, getFileErrorText} from '../../../utils';
+import {formatDateTime} from '../../../utils';
 
 const IMPORT_ICONS = {
   products: 'archive-outline',
@@ -38,8 +37,6 @@ function useFileTask() {
     setIsRunning(true);
     try {
       await task();
-    } catch (error) {
-      showToast(getFileErrorText(error), 'error');
     } finally {
       setIsRunning(false);
     }

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import {SCREENS} from '../../../constants';
 import {useAdapters, useStores} from '../../../hooks/useStores';
+import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {AccountCard, FreeModeCard} from './AccountCard';
 import {CompanySection} from './CompanySection';
 import {DataSection} from './DataSection';
@@ -20,13 +21,14 @@ import {SyncCard} from './SyncCard';
 export const SettingsScreen = observer(function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const {config} = useAdapters();
-  const {companyStore, syncStore} = useStores();
+  const {companyStore} = useStores();
+  const refresh = useSyncRefresh();
   const {isFreeMode} = companyStore;
 
   return (
     <ScreenContainer
       header={<ScreenHeader title={t('common.tabs.settings')} />}
-      onRefresh={isFreeMode ? undefined : () => syncStore.syncNow()}>
+      onRefresh={refresh}>
       {isFreeMode ? <FreeModeCard /> : <AccountCard />}
       {!isFreeMode && <SyncCard />}
       <CompanySection />

@@ -7,18 +7,14 @@ import {
   Icon,
   IconTile,
   ListRow,
-  ListToolbar,
-  PagedList,
   ScreenContainer,
   ScreenHeader,
-  SearchField,
   useDiscardGuard,
 } from '../../../components';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
-import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatDate} from '../../../utils';
+import {ClientSearchList} from '../../main/Clients/ClientSearchList';
 
 const MARK_SIZE = 28;
 
@@ -52,17 +48,10 @@ function ClientChoice({client, isOnRoute, stopNumber, onPress}) {
 /** Adds clients, in the order of the taps, to the route of the parameters `{repId, date}`. */
 export function RouteClientPickerScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {clientStore, routeBuilderStore} = useStores();
+  const {routeBuilderStore} = useStores();
   const routeKey = route.params;
-  const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
   const allowLeaving = useDiscardGuard(selectedIds.length > 0);
-  const clients = usePagedQuery(
-    useCallback(
-      page => clientStore.searchClients({query}, page),
-      [clientStore, query],
-    ),
-  );
   const {data: editedRoute} = useLiveQuery(
     useCallback(
       () => routeBuilderStore.getEditedRoute(routeKey),
@@ -115,18 +104,7 @@ export function RouteClientPickerScreen({navigation, route}) {
           onPress={addClients}
         />
       }>
-      <ListToolbar>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('orderEntry.clientPicker.search')}
-        />
-      </ListToolbar>
-      <PagedList
-        query={clients}
-        onRefresh={useSyncRefresh()}
-        isFiltered={Boolean(query)}
-        onClearFilters={() => setQuery('')}
+      <ClientSearchList
         empty={
           <EmptyListView
             icon="storefront-outline"
