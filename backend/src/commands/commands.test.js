@@ -133,45 +133,53 @@ describe('invitation:create', () => {
 
 describe('start', () => {
   describe('on SIGTERM', () => {
-    let child;
+    let npmProcess;
+    let serverPid;
     let exit;
     let url;
 
     beforeEach(async () => {
       const env = {
         ...createTestEnvironment(server.config.databaseUrl),
+        PATH: process.env.PATH,
         LOG_LEVEL: 'info',
       };
-      child = spawn(process.execPath, [SERVER_SCRIPT], {env});
-      exit = once(child, 'exit');
-      const [line] = await once(createInterface({input: child.stdout}), 'line');
-      url = JSON.parse(line).url;
+      npmProcess = spawn('npm', ['start', '--silent'], {env});
+      exit = once(npmProcess, 'exit');
+      const [line] = await once(
+        createInterface({input: npmProcess.stdout}),
+        'line',
+      );
+      ({url, pid: serverPid} = JSON.parse(line));
     });
-    afterEach(() => child.kill('SIGKILL'));
+    afterEach(() => {
+      npmProcess.kill('SIGTERM');
+      return exit;
+    });
 
-    test('exits with 0', async () => {
+    test('to npm exits with 0', async () => {
       await createApiClient(url).get('/health').expect(200);
 
-      child.kill('SIGTERM');
+      npmProcess.kill('SIGTERM');
 
       expect(await exit).toEqual([0, null]);
     });
 
-    test('finishes a request although npm repeats the signal', async () => {
+    test('finishes a request although the signal comes twice', async () => {
       const api = createApiClient(url, company.rep.token);
       let response;
 
       await withCompanyLock(server.database, company.id, async () => {
         response = api.get('/sync').catch(error => error);
         await waitForBlockedQuery(server);
-        child.kill('SIGTERM');
+        process.kill(serverPid, 'SIGTERM');
         await waitUntil(() =>
           api.get('/health').then(
             () => false,
             () => true,
           ),
         );
-        child.kill('SIGTERM');
+        process.kill(serverPid, 'SIGTERM');
       });
 
       expect((await response).status).toBe(200);
