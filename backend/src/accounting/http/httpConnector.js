@@ -5,6 +5,9 @@ import {
   parseResponseBody,
 } from '../AccountingError.js';
 
+/** Stops a list whose last page lacks the null `nextCursor`. */
+const MAX_PAGE_COUNT = 10000;
+
 const identifierSchema = z
   .union([z.string().min(1), z.int()])
   .transform(String);
@@ -70,6 +73,12 @@ export function createHttpConnector({httpClient, credentials}) {
         throw new AccountingError(
           'unavailable',
           `GET ${path} repeats a nextCursor, so the list never ends`,
+        );
+      }
+      if (nextCursor !== null && usedCursors.size === MAX_PAGE_COUNT) {
+        throw new AccountingError(
+          'unavailable',
+          `GET ${path} gave no null nextCursor within ${MAX_PAGE_COUNT} pages`,
         );
       }
       cursor = nextCursor;

@@ -1,9 +1,12 @@
+import {collectRows} from '../catalogReading.js';
 import {createHttpConnector} from './httpConnector.js';
+
+const CREDENTIALS = {username: 'user', password: 'password'};
 
 function createConnectorWithResponse(status, body) {
   return createHttpConnector({
     httpClient: {request: async () => ({status, body})},
-    credentials: {username: 'user', password: 'password'},
+    credentials: CREDENTIALS,
   });
 }
 
@@ -40,6 +43,21 @@ test('stops a list whose cursor repeats', async () => {
   await pages.next();
 
   await expect(pages.next()).rejects.toThrow('repeats a nextCursor');
+});
+
+test('stops a list whose cursor never ends', async () => {
+  let nextCursor = 0;
+  const pages = createHttpConnector({
+    httpClient: {
+      request: async () => ({
+        status: 200,
+        body: {items: [], nextCursor: ++nextCursor},
+      }),
+    },
+    credentials: CREDENTIALS,
+  }).listProducts();
+
+  await expect(collectRows(pages)).rejects.toThrow('within 10000 pages');
 });
 
 test('does not take 404 for a withdrawal', async () => {
