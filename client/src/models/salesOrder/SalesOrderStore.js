@@ -1,3 +1,4 @@
+import {makeObservable, observableRef, runInAction} from 'mobx';
 import {orderRepository} from '../../repositories/orderRepository';
 import {userRepository} from '../../repositories/userRepository';
 import {shareInvoice} from '../../services/invoice/shareInvoice';
@@ -21,6 +22,7 @@ export class SalesOrderStore {
   constructor(session) {
     this.session = session;
     this.database = session.database;
+    makeObservable(this, {editor: observableRef});
   }
 
   /** `filter` is `{query, status, clientId, repId, startDate, endDate}`. */
@@ -70,7 +72,9 @@ export class SalesOrderStore {
     await editor.loadReferences();
     await editor.repeatLines(repeatedLines);
     editor.startAutosave();
-    this.editor = editor;
+    runInAction(() => {
+      this.editor = editor;
+    });
     return editor;
   }
 

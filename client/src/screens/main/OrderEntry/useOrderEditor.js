@@ -1,11 +1,13 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 
-/** Returns the editor that was open at mount, with its references kept current. */
+/**
+ * Returns the open editor, with its references kept current. Call it in an
+ * observer: a late second tap on "New order" replaces the editor after mount.
+ */
 export function useOrderEditor() {
-  const {salesOrderStore} = useStores();
-  const [editor] = useState(salesOrderStore.editor);
+  const {editor} = useStores().salesOrderStore;
   useLiveQuery(useCallback(() => editor.loadReferences(), [editor]));
   return editor;
 }
