@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {useMemo} from 'react';
+import {Keyboard} from 'react-native';
 import {useTheme} from '../constants';
 
 export function ThemedNavigationContainer(containerProps) {
@@ -15,5 +16,12 @@ export function ThemedNavigationContainer(containerProps) {
       colors: {...baseTheme.colors, background: colors.background},
     };
   }, [isDark, colors]);
-  return <NavigationContainer theme={theme} {...containerProps} />;
+  // A keyboard left open would cover the next screen's main button.
+  return (
+    <NavigationContainer
+      theme={theme}
+      onStateChange={() => Keyboard.dismiss()}
+      {...containerProps}
+    />
+  );
 }

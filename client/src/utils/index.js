@@ -1,6 +1,7 @@
 export * from './dateFormat';
 export * from './errorText';
 
+export * from './goBackIfFocused';
 export * from './locationFormat';
 export * from './numberFormat';
 export * from './roleFormat';

@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ToastHost} from '../Toast/Toast';
 import {ActionButton} from './ActionButton';
@@ -50,4 +51,24 @@ test('a failure of the handler is shown', async () => {
   await act(async () => fireEvent.press(button));
 
   expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+});
+
+test('a synchronous failure of the handler is shown', () => {
+  const button = renderButton(() => {
+    throw Object.assign(new Error('timeout'), {code: 'NETWORK_ERROR'});
+  });
+
+  fireEvent.press(button);
+
+  expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+});
+
+test('a failure of the handler is announced to a screen reader', async () => {
+  const button = renderButton(() => Promise.reject({code: 'STORAGE_FULL'}));
+
+  await act(async () => fireEvent.press(button));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('no room to save'),
+  );
 });

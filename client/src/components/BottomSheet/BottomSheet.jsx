@@ -1,9 +1,10 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -11,6 +12,7 @@ import {
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, RADIUS, SPACING} from '../../constants';
+import {FormScrollView} from '../FormScrollView/FormScrollView';
 import {IconButton} from '../IconButton/IconButton';
 import {ThemedText} from '../ThemedText/ThemedText';
 import {useSheetTransition} from './useSheetTransition';
@@ -45,6 +47,22 @@ export function BottomSheet({
     paddingBottom: insets.bottom + SPACING.md,
   };
 
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  // A tap outside is how iOS users close a number pad; it must keep their text.
+  function handleScrimPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <Modal
       transparent
@@ -62,7 +80,8 @@ export function BottomSheet({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            testID="scrim"
+            onPress={handleScrimPress}
             style={styles.scrim}
           />
         </Animated.View>
@@ -85,12 +104,11 @@ export function BottomSheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 
-const TRANSITION_DURATION_MS = 200;
+export const TRANSITION_DURATION_MS = 200;
 
 /**
  * Keeps the Modal presented during the closing animation. iOS can present

@@ -1,6 +1,7 @@
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, SPACING} from '../../constants';
+import {FormScrollView} from '../FormScrollView/FormScrollView';
 import {useIsTabScreen} from './useIsTabScreen';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -39,13 +40,13 @@ export function ScreenContainer({
       <View style={[styles.fill, safeArea]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

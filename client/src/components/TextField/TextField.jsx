@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import {
   createThemedStyles,
   FONTS,
@@ -9,6 +9,7 @@ import {
   SPACING,
   useTheme,
 } from '../../constants';
+import {FocusedFieldContext} from '../FormScrollView/FormScrollView';
 import {Icon} from '../Icon/Icon';
 import {IconButton} from '../IconButton/IconButton';
 import {ThemedText} from '../ThemedText/ThemedText';
@@ -24,6 +25,10 @@ const KIND_PROPS = {
   url: {...VERBATIM_PROPS, inputMode: 'url'},
   phone: {inputMode: 'tel'},
   decimal: {inputMode: 'decimal'},
+  // The decimal pad has no minus sign.
+  signedDecimal: {
+    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  },
   integer: {inputMode: 'numeric'},
 };
 
@@ -48,9 +53,20 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const {multiline, readOnly} = inputProps;
+  const fieldRef = useRef(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
+
+  useEffect(() => {
+    if (isFocused && focusedFieldRef) {
+      focusedFieldRef.current = fieldRef.current;
+      return () => {
+        focusedFieldRef.current = null;
+      };
+    }
+  }, [focusedFieldRef, isFocused]);
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <ThemedText variant="label">{label}</ThemedText>}
       <View
         style={[
@@ -64,6 +80,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           placeholderTextColor={colors.secondary}
           secureTextEntry={kind === 'password' && !isRevealed}
           onFocus={event => {

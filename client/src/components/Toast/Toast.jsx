@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createThemedStyles, RADIUS, SPACING} from '../../constants';
@@ -12,6 +12,8 @@ const PROBLEM_DURATION_MS = 6000;
 
 /** `tone` is 'success', 'primary', 'warning' or 'error'. */
 export function showToast(message, tone = 'success') {
+  // Neither VoiceOver nor TalkBack reads a view only because it appears.
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'notice',
     text1: message,

@@ -162,7 +162,10 @@ export class SessionStore {
     const stores = await createStores(this.session);
     const stopWatching = when(
       () => stores.syncStore?.isUserDeactivated,
-      () => this.signOut(stores.syncStore.error),
+      () =>
+        this.signOut(stores.syncStore.error).catch(
+          this.adapters.crashReporter.reportError,
+        ),
     );
     this.disposeStores = () => {
       stopWatching();

@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useStores} from '../../../hooks/useStores';
-import {getErrorText} from '../../../utils';
+import {getErrorText, goBackIfFocused} from '../../../utils';
 import {OfflineNotice} from '../OfflineNotice';
 import {ConnectionFields} from './ConnectionFields';
 import {SampleProductsSheet} from './SampleProductsSheet';
@@ -79,7 +79,7 @@ export function AccountingEditScreen({navigation}) {
     await adminStore.saveAccounting({...connection, isNewDatabase});
     showToast(t('admin.connection.saved'));
     allowLeaving();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   }
 
   async function testConnection(connection) {

@@ -14,6 +14,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useSignOut} from '../../../hooks/useSignOut';
 import {useSessionStore, useStores} from '../../../hooks/useStores';
+import {goBackIfFocused} from '../../../utils';
 
 const passwordSchema = loginSchema.pick({password: true});
 
@@ -31,9 +32,7 @@ export const PasswordPromptScreen = observer(function PasswordPromptScreen({
     fieldsByErrorCode: {INVALID_CREDENTIALS: 'password'},
     onSubmit: async ({password}) => {
       await sessionStore.confirmPassword(password);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBackIfFocused(navigation);
     },
   });
   const submission = useAsyncAction(form.submit);

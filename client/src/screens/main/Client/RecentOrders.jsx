@@ -30,7 +30,7 @@ export const RecentOrders = observer(function RecentOrders({clientId}) {
   );
   const seeAllAction = {
     label: t('common.actions.seeAll'),
-    onPress: () => navigation.push(SCREENS.salesOrderList, {clientId}),
+    onPress: () => navigation.navigate(SCREENS.salesOrderList, {clientId}),
   };
   const emptyView =
     syncStore && !syncStore.isHistoryLoaded ? (

@@ -97,7 +97,7 @@ export function ClientForm({header, client, onSaved}) {
             key={name}
             control={control}
             name={name}
-            kind="decimal"
+            kind={name === 'debt' ? 'signedDecimal' : 'decimal'}
             label={t(`clients.fields.${name}`)}
             suffix={currency}
           />

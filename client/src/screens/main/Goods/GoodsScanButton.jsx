@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActionButton, IconButton} from '../../../components';
 import {SCREENS} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
+import {getErrorText} from '../../../utils';
 import {BarcodeScanner} from '../Scanner/BarcodeScanner';
 
 /** Opens the scanned product; a trader can add one for an unknown code. */
@@ -12,11 +13,13 @@ export function GoodsScanButton() {
   const navigation = useNavigation();
   const {catalogStore, companyStore} = useStores();
   const [isScanning, setIsScanning] = useState(false);
-  const [unknownCode, setUnknownCode] = useState(null);
+  // `{code, error}` of the last scan that opened no product.
+  const [failure, setFailure] = useState(null);
+  const unknownCode = !failure?.error && failure?.code;
 
   function closeScanner() {
     setIsScanning(false);
-    setUnknownCode(null);
+    setFailure(null);
   }
 
   async function openScannedProduct(code) {
@@ -25,8 +28,18 @@ export function GoodsScanButton() {
       closeScanner();
       navigation.navigate(SCREENS.product, {productId: product.id});
     } else {
-      setUnknownCode(code);
+      setFailure({code});
     }
+  }
+
+  function getFeedback({code, error}) {
+    return error
+      ? {tone: 'error', title: code, message: getErrorText(error)}
+      : {
+          tone: 'warning',
+          title: t('scanner.unknownTitle'),
+          message: t('scanner.unknownMessage', {code}),
+        };
   }
 
   function addProduct() {
@@ -44,15 +57,11 @@ export function GoodsScanButton() {
       />
       <BarcodeScanner
         isVisible={isScanning}
-        onScan={openScannedProduct}
-        onClose={closeScanner}
-        feedback={
-          unknownCode && {
-            tone: 'warning',
-            title: t('scanner.unknownTitle'),
-            message: t('scanner.unknownMessage', {code: unknownCode}),
-          }
+        onScan={code =>
+          openScannedProduct(code).catch(error => setFailure({code, error}))
         }
+        onClose={closeScanner}
+        feedback={failure && getFeedback(failure)}
         footer={
           unknownCode &&
           companyStore.isFreeMode && (

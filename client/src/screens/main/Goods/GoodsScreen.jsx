@@ -9,6 +9,7 @@ import {
   ScreenContainer,
   ScreenHeader,
   SearchField,
+  showErrorToast,
 } from '../../../components';
 import {SCREENS} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
@@ -100,7 +101,7 @@ export const GoodsScreen = observer(function GoodsScreen({navigation}) {
             placeholder={t('goods.list.search')}
             value={filter.query}
             onChangeText={query => changeFilter({query})}
-            onSubmitEditing={openProductByBarcode}
+            onSubmitEditing={() => openProductByBarcode().catch(showErrorToast)}
             right={<GoodsScanButton />}
           />
           <GoodsFilters filter={filter} onChange={changeFilter} />

@@ -9,6 +9,7 @@ import {
   ButtonRow,
   FormField,
   KeyValueRow,
+  useFocusWhenOpen,
 } from '../../../components';
 import {SPACING} from '../../../constants';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -38,7 +39,7 @@ function LineForm({editor, target: {line, product, field}, currency, onClose}) {
   const {t} = useTranslation();
   const {unit, price} = line ?? product;
   const schema = createLineInputSchema(product?.qtyDecimals);
-  const {control, submit} = useSchemaForm({
+  const {control, setFocus, submit} = useSchemaForm({
     schema,
     defaultValues: {
       qty: formatDecimalInput(line?.qty ?? product.usual?.usualQty ?? '1'),
@@ -53,10 +54,12 @@ function LineForm({editor, target: {line, product, field}, currency, onClose}) {
     },
   });
   const {data: typedValues} = schema.safeParse(useWatch({control}));
+  useFocusWhenOpen(() => setFocus(field));
+
   const getFieldProps = name => ({
     control,
     name,
-    autoFocus: name === field,
+
     selectTextOnFocus: true,
     enterKeyHint: 'done',
     onSubmitEditing: () => submit(),

@@ -13,6 +13,7 @@ import {
 import {useCatalogTimestamp} from '../../../hooks/useCatalogTimestamp';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
+import {goBackIfFocused} from '../../../utils';
 import {LineSheet, useLineSheet} from '../OrderEntry/LineSheet';
 import {SaveFailureBanner} from '../OrderEntry/SaveFailureBanner';
 import {useOrderEditor, useUsualProducts} from '../OrderEntry/useOrderEditor';
@@ -104,7 +105,7 @@ export const ProductPickerScreen = observer(function ProductPickerScreen({
             editor={editor}
             currency={currency}
             label={t('orderEntry.picker.review')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={() => goBackIfFocused(navigation)}
           />
         </>
       }>

@@ -8,6 +8,7 @@ import {
   ActionButton,
   Card,
   EmptyListView,
+  FormScrollView,
   GroupedRow,
   ScreenContainer,
   ScreenHeader,
@@ -80,7 +81,7 @@ const LineList = observer(function LineList({editor, currency, onType}) {
     <FlashList
       data={lines}
       keyExtractor={getLineId}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={FormScrollView}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -1,5 +1,7 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, StyleSheet, View} from 'react-native';
 import {
   Banner,
   EmptyListView,
@@ -18,6 +20,8 @@ function Viewfinder({feedback, onScan, onClose}) {
   const {CameraView} = useAdapters().scanner;
   const {permission, openSettings} = useCameraPermission();
   const isNewPresentation = useScanFilter();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   function handleCodeRead(code) {
     if (isNewPresentation(code)) {
@@ -87,11 +91,16 @@ export function BarcodeScanner({isVisible, footer, ...viewfinderProps}) {
       aria-label={t('scanner.title')}
       visible={isVisible}
       onRequestClose={onClose}>
-      <ScreenContainer
-        header={<ScreenHeader title={t('scanner.title')} left={closeButton} />}
-        footer={footer}>
-        {isVisible && <Viewfinder {...viewfinderProps} />}
-      </ScreenContainer>
+      {/* The Modal covers the tab bar, so it needs the bottom inset itself. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <ScreenContainer
+          header={
+            <ScreenHeader title={t('scanner.title')} left={closeButton} />
+          }
+          footer={footer}>
+          {isVisible && <Viewfinder {...viewfinderProps} />}
+        </ScreenContainer>
+      </BottomTabBarHeightContext>
     </Modal>
   );
 }

@@ -16,6 +16,7 @@ import {SPACING} from '../../../constants';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useStores} from '../../../hooks/useStores';
+import {goBackIfFocused} from '../../../utils';
 
 const FIELDS_BY_ERROR_CODE = {
   INVOICE_NUMBER_TOO_LOW: 'nextInvoiceNo',
@@ -62,7 +63,7 @@ export function CompanyForm({header, defaultValues}) {
     await companyStore.updateCompany(Object.fromEntries(changes));
     showToast(t('settings.company.saved'));
     allowLeaving();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   }
 
   const getFieldProps = name => ({

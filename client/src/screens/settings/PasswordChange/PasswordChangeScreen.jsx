@@ -10,6 +10,7 @@ import {
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useSessionStore} from '../../../hooks/useStores';
+import {goBackIfFocused} from '../../../utils';
 
 export function PasswordChangeScreen({navigation}) {
   const {t} = useTranslation();
@@ -21,7 +22,7 @@ export function PasswordChangeScreen({navigation}) {
     onSubmit: async passwords => {
       await sessionStore.changePassword(passwords);
       showToast(t('settings.password.saved'));
-      navigation.goBack();
+      goBackIfFocused(navigation);
     },
   });
   const submission = useAsyncAction(form.submit);

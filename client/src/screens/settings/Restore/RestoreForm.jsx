@@ -12,6 +12,7 @@ import {
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useShareBackup} from '../../../hooks/useShareBackup';
 import {useStores} from '../../../hooks/useStores';
+import {goBackIfFocused} from '../../../utils';
 import {BackupComparison} from './BackupComparison';
 
 const restoreSchema = companySchema.pick({nextInvoiceNo: true});
@@ -43,9 +44,7 @@ export function RestoreForm({header, backup, counts, nextInvoiceNo}) {
       if (isConfirmed) {
         await dataFileStore.restoreBackup(backup, values.nextInvoiceNo);
         showToast(t('files.restore.done'));
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        goBackIfFocused(navigation);
       }
     },
   });
