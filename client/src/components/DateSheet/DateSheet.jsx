@@ -8,7 +8,6 @@ export function DateSheet({
   value,
   onChange,
   minDate,
-  maxDate,
   isClearable = false,
   onClose,
   ...sheetProps
@@ -25,7 +24,7 @@ export function DateSheet({
       <MonthCalendar
         from={value}
         minDate={minDate}
-        maxDate={maxDate}
+
         onDayPress={selectDate}
       />
       {isClearable && value ? (

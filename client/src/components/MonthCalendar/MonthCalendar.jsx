@@ -82,7 +82,7 @@ function MonthHeader({dateKey, onChange}) {
 const renderNothing = () => null;
 
 /** Highlights the days `from` to `to`. All dates are YYYY-MM-DD. */
-export function MonthCalendar({from, to, minDate, maxDate, onDayPress}) {
+export function MonthCalendar({from, to, minDate, onDayPress}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const [visibleDate, setVisibleDate] = useState(from ?? getTodayKey());
@@ -92,7 +92,7 @@ export function MonthCalendar({from, to, minDate, maxDate, onDayPress}) {
       dateKey={dateString}
       from={from}
       to={to}
-      isDisabled={dateString < minDate || dateString > maxDate}
+      isDisabled={dateString < minDate}
       onPress={() => onDayPress(dateString)}
     />
   );

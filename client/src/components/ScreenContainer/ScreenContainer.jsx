@@ -16,7 +16,6 @@ export function ScreenContainer({
   isScrollable = true,
   onRefresh,
   scrollRef,
-  contentStyle,
   children,
 }) {
   const styles = useStyles();
@@ -44,11 +43,11 @@ export function ScreenContainer({
             ref={scrollRef}
 
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, contentStyle]}>
+            contentContainerStyle={styles.content}>
             {children}
           </FormScrollView>
         ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
+          <View style={styles.fill}>{children}</View>
         )}
         {footer && (
           <View

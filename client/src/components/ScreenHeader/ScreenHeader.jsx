@@ -8,17 +8,17 @@ import {useIsTabScreen} from '../ScreenContainer/useIsTabScreen';
 import {ThemedText} from '../ThemedText/ThemedText';
 
 /** A pushed screen gets a back button, unless `left` replaces it. */
-export function ScreenHeader({title, subtitle, left, right, onBack}) {
+export function ScreenHeader({title, subtitle, left, right}) {
   const {t} = useTranslation();
   const navigation = useContext(NavigationContext);
   const isPushed = !useIsTabScreen() && navigation?.canGoBack();
-  const backButton = (onBack || isPushed) && (
+  const backButton = isPushed && (
     <IconButton
       icon="chevron-left"
       size={28}
       color="text"
       label={t('common.actions.back')}
-      onPress={onBack ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 

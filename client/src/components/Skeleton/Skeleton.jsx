@@ -13,7 +13,7 @@ import {RowGroup} from '../RowGroup/RowGroup';
 const PULSE_DURATION_MS = 800;
 
 /** A pulsing block in the place of content that is loading. */
-export function Skeleton({width, height = 12, radius = RADIUS.badge, style}) {
+export function Skeleton({width, height = 12, radius = RADIUS.badge}) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
@@ -26,12 +26,7 @@ export function Skeleton({width, height = 12, radius = RADIUS.badge, style}) {
 
   return (
     <Animated.View
-      style={[
-        styles.block,
-        {width, height, borderRadius: radius},
-        style,
-        pulseStyle,
-      ]}
+      style={[styles.block, {width, height, borderRadius: radius}, pulseStyle]}
     />
   );
 }

@@ -43,7 +43,6 @@ export function TextField({
   hint,
   error,
   style,
-  onFocus,
   onBlur,
   ...inputProps
 }) {
@@ -83,10 +82,7 @@ export function TextField({
           accessibilityHint={error || hint || undefined}
           placeholderTextColor={colors.secondary}
           secureTextEntry={kind === 'password' && !isRevealed}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

@@ -39,8 +39,6 @@ export const errors = {
   ACCOUNTING_UNAVAILABLE: 'Accounting isn’t answering. Try again later.',
   MALFORMED_REQUEST:
     'The server couldn’t read the request. Update the app and try again.',
-  INVALID_CURSOR:
-    'The server couldn’t continue the sync. Sign out and sign in again.',
   ROUTE_CONFLICT: 'This route belongs to another representative or day.',
   PLAN_CONFLICT: 'This plan belongs to another representative or month.',
   DATABASE_RESTORED:
