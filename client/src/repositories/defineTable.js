@@ -132,6 +132,10 @@ export function defineTable({
     await connection.execute(`DELETE FROM ${name} ${clauses}`, parameters);
   }
 
+  function removeById(connection, id) {
+    return remove(connection, 'WHERE id = ?', [id]);
+  }
+
   return {
     parseRow,
     select,
@@ -142,5 +146,6 @@ export function defineTable({
     insertAll,
     update,
     remove,
+    removeById,
   };
 }

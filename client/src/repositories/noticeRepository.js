@@ -11,15 +11,13 @@ const table = defineTable({
 });
 
 export const noticeRepository = {
+  removeById: table.removeById,
+
   save(connection, notice) {
     return table.saveAll(connection, [notice]);
   },
 
   listAll(connection) {
     return table.select(connection, 'ORDER BY rowid');
-  },
-
-  removeById(connection, id) {
-    return table.remove(connection, 'WHERE id = ?', [id]);
   },
 };

@@ -75,6 +75,7 @@ function buildFilter({query, status, clientId, repId, startDate, endDate}) {
 export const orderRepository = {
   findById: table.findById,
   update: table.update,
+  removeById: table.removeById,
 
   saveAll(connection, orders) {
     return table.saveAll(
@@ -174,10 +175,6 @@ export const orderRepository = {
        ORDER BY createdAt`,
       parameters,
     );
-  },
-
-  removeById(connection, id) {
-    return table.remove(connection, 'WHERE id = ?', [id]);
   },
 
   removeDraft(connection, id) {

@@ -22,6 +22,7 @@ const table = defineTable({
 export const outboxRepository = {
   findById: table.findById,
   update: table.update,
+  removeById: table.removeById,
 
   add(connection, {type, recordId, payload}) {
     return table.saveAll(connection, [
@@ -59,10 +60,6 @@ export const outboxRepository = {
       [previousId],
     );
     return entry ?? null;
-  },
-
-  removeById(connection, id) {
-    return table.remove(connection, 'WHERE id = ?', [id]);
   },
 
   removeByRecord(connection, {type, recordId}) {

@@ -9,6 +9,7 @@ const table = defineTable({
 export const planRepository = {
   findById: table.findById,
   saveAll: table.saveAll,
+  removeById: table.removeById,
 
   listByMonth(connection, month) {
     return table.select(connection, 'WHERE month = ?', [month]);
@@ -17,10 +18,6 @@ export const planRepository = {
   listLost(connection, lostRevisions) {
     const [sql, parameters] = createRevisionCondition(lostRevisions);
     return table.select(connection, `WHERE ${sql}`, parameters);
-  },
-
-  removeById(connection, id) {
-    return table.remove(connection, 'WHERE id = ?', [id]);
   },
 
   removeSynced(connection) {

@@ -1,4 +1,5 @@
 import {buildWhere, createSearchConditions} from './conditions';
+import {createCatalogQueries} from './createCatalogQueries';
 import {defineTable} from './defineTable';
 
 const table = defineTable({
@@ -27,34 +28,12 @@ export const CREATE_SEARCH_INDEX_SQL = `CREATE INDEX IF NOT EXISTS productsBySea
 /** The cast only tests the sign; balances are added as decimals in code. */
 const IS_IN_STOCK = 'CAST(balance AS REAL) > 0';
 
-function buildFilter({query, group, includeZeroStock = true, archived}) {
-  return buildWhere([
-    ['archived = ?', archived ? 1 : 0],
-    group && ['"group" = ?', group],
-    ...createSearchConditions(query),
-    !includeZeroStock && [IS_IN_STOCK],
-  ]);
+function getConditions({group, includeZeroStock = true}) {
+  return [group && ['"group" = ?', group], !includeZeroStock && [IS_IN_STOCK]];
 }
 
 export const productRepository = {
-  findById: table.findById,
-  findByIds: table.findByIds,
-  saveAll: table.saveAll,
-
-  /** `filter` is `{query, group, includeZeroStock, archived}`, each optional. */
-  search(connection, filter, {limit, offset}) {
-    const {where, parameters} = buildFilter(filter);
-    return table.select(
-      connection,
-      `${where} ORDER BY searchText LIMIT ? OFFSET ?`,
-      [...parameters, limit, offset],
-    );
-  },
-
-  count(connection, filter = {}) {
-    const {where, parameters} = buildFilter(filter);
-    return table.count(connection, where, parameters);
-  },
+  ...createCatalogQueries(table, getConditions),
 
   /** Returns `{products, totalCount}`: the first `limit` that ran out, and how many did. */
   async findOutOfStock(connection, limit) {
@@ -88,10 +67,6 @@ export const productRepository = {
       [`${column} = ? COLLATE NOCASE`, code],
     ]);
     return table.select(connection, `${where} ORDER BY archived`, parameters);
-  },
-
-  setArchived(connection, id, archived) {
-    return table.update(connection, id, {archived});
   },
 
   createSearchIndex(connection) {
