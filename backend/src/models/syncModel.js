@@ -1,4 +1,22 @@
+import {MONEY_SCALE} from '@routebook/domain';
+
 const ROW_SIZE_SQL = 'octet_length(changed::text)';
+
+/**
+ * A product's API record as JSON text. Products are most of a first sync, and
+ * parsing and serializing their fields would be most of the server's work.
+ */
+const PRODUCT_JSON_SQL = `(
+  SELECT row_to_json(product)::text FROM (
+    SELECT id, "externalId", sku, name, unit, "group",
+      round(price, greatest(min_scale(price), ${MONEY_SCALE}))::text AS price,
+      trim_scale(balance)::text AS balance,
+      barcode, "qtyDecimals", archived, "searchText",
+      to_char("updatedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        AS "updatedAt",
+      revision
+  ) AS product
+)`;
 
 /**
  * The synced tables in the order of delivery. A rep reads only the rows whose
@@ -7,7 +25,11 @@ const ROW_SIZE_SQL = 'octet_length(changed::text)';
 const TABLE_OPTIONS = {
   users: {ownerColumn: 'id'},
   clients: {},
-  products: {},
+  products: {
+    sizeSql: `250 + octet_length(
+      concat("externalId", sku, name, unit, "group", barcode, "searchText"))`,
+    columnsSql: `revision, "endOffset", ${PRODUCT_JSON_SQL} AS json`,
+  },
   plans: {ownerColumn: 'repId'},
   routes: {ownerColumn: 'repId'},
   orders: {
@@ -56,7 +78,7 @@ export function listChangedRows(
   user,
   {revision, maxRowCount, maxByteCount},
 ) {
-  const {sizeSql = ROW_SIZE_SQL} = TABLE_OPTIONS[table];
+  const {sizeSql = ROW_SIZE_SQL, columnsSql = '*'} = TABLE_OPTIONS[table];
   const changedRows = queryVisibleRows(database, table, user)
     .where('revision', '>', revision)
     .orderBy('revision')
@@ -76,6 +98,7 @@ export function listChangedRows(
     )
     .from(measuredRows.as('measured'));
   return database
+    .select(database.raw(columnsSql))
     .from(positionedRows.as('positioned'))
     .where('startOffset', '<', maxByteCount)
     .orderBy('revision');

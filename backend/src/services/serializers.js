@@ -1,5 +1,5 @@
 /** Convert rows to the API's records. Only the listed fields leave the server. */
-import {toMoney, toPrice, toQuantity} from '@routebook/domain';
+import {toMoney} from '@routebook/domain';
 
 /** `waitingOrderCount` and the failure details are for an admin alone. */
 export function serializeCompany(row, {isAdmin, waitingOrderCount}) {
@@ -41,25 +41,6 @@ export function serializeUser(row) {
     active: row.active,
     isInvited: row.passwordHash === null,
     lastSyncAt: row.lastSyncAt,
-    revision: row.revision,
-  };
-}
-
-export function serializeProduct(row) {
-  return {
-    id: row.id,
-    externalId: row.externalId,
-    sku: row.sku,
-    name: row.name,
-    unit: row.unit,
-    group: row.group,
-    price: toPrice(row.price),
-    balance: toQuantity(row.balance),
-    barcode: row.barcode,
-    qtyDecimals: row.qtyDecimals,
-    archived: row.archived,
-    searchText: row.searchText,
-    updatedAt: row.updatedAt,
     revision: row.revision,
   };
 }

@@ -15,7 +15,6 @@ import {
   serializeClient,
   serializeOrder,
   serializePlan,
-  serializeProduct,
   serializeRoute,
   serializeUser,
 } from './serializers.js';
@@ -25,14 +24,23 @@ export const MAX_PAGE_ROW_COUNT = 2000;
 export const MAX_PAGE_BYTE_COUNT = 1_000_000;
 const LAST_SYNC_RESOLUTION_MS = 60 * 1000;
 
-const SERIALIZERS = {
-  users: serializeUser,
-  clients: serializeClient,
-  products: serializeProduct,
-  plans: serializePlan,
-  routes: serializeRoute,
-  orders: serializeOrder,
+/** Each returns a row's record as JSON text. */
+const ENCODERS = {
+  users: row => JSON.stringify(serializeUser(row)),
+  clients: row => JSON.stringify(serializeClient(row)),
+  products: row => row.json,
+  plans: row => JSON.stringify(serializePlan(row)),
+  routes: row => JSON.stringify(serializeRoute(row)),
+  orders: row => JSON.stringify(serializeOrder(row)),
 };
+
+/** Adds `lists` of JSON texts to the object `fields`, without parsing them. */
+function encodePage(fields, lists) {
+  const members = Object.entries(lists).map(
+    ([table, texts]) => `"${table}":[${texts.join(',')}]`,
+  );
+  return `${JSON.stringify(fields).slice(0, -1)},${members.join(',')}}`;
+}
 
 function mapTables(getValue) {
   return Object.fromEntries(
@@ -68,7 +76,7 @@ async function readChanges(snapshot, user, cursorRevisions) {
       maxRowCount,
       maxByteCount,
     });
-    lists[table] = rows.map(SERIALIZERS[table]);
+    lists[table] = rows.map(ENCODERS[table]);
     revisions[table] = rows.at(-1).revision;
     maxRowCount -= rows.length;
     maxByteCount -= rows.at(-1).endOffset;
@@ -90,8 +98,9 @@ function assertCatalogRead({accountingSettings, catalogRefreshedAt}) {
 }
 
 /**
- * Returns the page of changes after the cursor `since`. A cursor that is
- * unreadable, or from another role or database epoch, restarts the full pull.
+ * Returns the page of changes after the cursor `since`, as JSON text. A cursor
+ * that is unreadable, or from another role or database epoch, restarts the
+ * full pull.
  */
 export async function getSyncPage({database}, caller, since) {
   await recordSyncTime(database, caller);
@@ -111,7 +120,7 @@ export async function getSyncPage({database}, caller, since) {
       user,
       isFullPull ? {} : cursor.revisions,
     );
-    return {
+    const fields = {
       cursor: encodeCursor({epoch, role: user.role, revisions}),
       epoch,
       lostRevisions: isFullPull ? company.lostRevisions : undefined,
@@ -121,7 +130,7 @@ export async function getSyncPage({database}, caller, since) {
       totals: isFullPull ? await countVisibleRows(snapshot, user) : undefined,
       company: await getCompanyRecord(snapshot, company, user),
       user: serializeUser(user),
-      ...lists,
     };
+    return encodePage(fields, lists);
   });
 }
