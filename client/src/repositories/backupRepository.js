@@ -2,7 +2,7 @@ import {defineTable} from './defineTable';
 
 const PAGE_SIZE = 1000;
 
-/** Whole tables as SQLite stores them. `tableName` never comes from a file. */
+/** Whole tables as SQLite stores them. `tableName` is one of BACKUP_TABLES. */
 export const backupRepository = {
   /** Calls `onPage(rows)` in insertion order, which the stock history shows. */
   async readTable(connection, tableName, onPage) {
@@ -19,13 +19,16 @@ export const backupRepository = {
     } while (rows.length === PAGE_SIZE);
   },
 
-  async replaceTable(connection, tableName, rows) {
+  clearTable(connection, tableName) {
+    return connection.execute(`DELETE FROM ${tableName}`);
+  },
+
+  async saveRows(connection, tableName, rows) {
     const columns = await connection.execute(`PRAGMA table_info(${tableName})`);
     const table = defineTable({
       name: tableName,
       columns: columns.map(column => column.name),
     });
-    await table.remove(connection);
     await table.saveAll(connection, rows);
   },
 

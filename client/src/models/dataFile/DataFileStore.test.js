@@ -87,7 +87,7 @@ describe('backup and restore', () => {
       {seed: 3, numRuns: 25},
     ));
 
-  test('a table of several pages is backed up whole', async () => {
+  test('a table of several pages is backed up and restored whole', async () => {
     const trader = await createTestTrader();
     const rows = Array.from({length: 2001}, (_, index) => `Product ${index}`);
     trader.controls.setNextPickedFile({content: `Name\n${rows.join('\n')}`});
@@ -96,7 +96,11 @@ describe('backup and restore', () => {
     await importStore.createPreview();
     await importStore.save();
     const {backup} = await pickBackup(trader, await createBackupBytes(trader));
-    expect(backup.tables.products.map(({name}) => name)).toEqual(rows);
+    await trader.dataFileStore.restoreBackup(backup, 1);
+    const products = await trader.database.execute(
+      'SELECT name FROM products ORDER BY rowid',
+    );
+    expect(products.map(({name}) => name)).toEqual(rows);
   });
 
   test('suggests a number after the invoices issued since the backup', async () => {

@@ -2,7 +2,7 @@
 import {utf8fromString, utf8toString} from '@exodus/bytes/utf8.js';
 import {companySchema, instantSchema} from '@routebook/domain';
 import crc32 from 'crc-32';
-import {Gzip, gunzipSync} from 'fflate';
+import {Gunzip, Gzip} from 'fflate';
 import {z} from 'zod';
 import {MIGRATIONS} from '../database/migrations';
 import {concatBytes} from '../files/concatBytes';
@@ -18,6 +18,7 @@ const MAX_UNPACKED_BYTE_COUNT = 1024 * 1024 * 1024;
 const GZIP_SIGNATURE = [0x1f, 0x8b];
 /** The CRC-32 and the length of the content, 4 bytes each. */
 const GZIP_TRAILER_LENGTH = 8;
+const UNPACK_STEP_BYTE_COUNT = 64 * 1024;
 const LINE_FEED = 0x0a;
 
 const decimalSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
@@ -62,57 +63,89 @@ export function createBackupWriter({createdAt, company}) {
   };
 }
 
-/** fflate does not verify the trailer, and allocates the length that it states. */
-function unpack(bytes) {
+/** Yields the content of gzipped `bytes` in chunks. fflate verifies no trailer. */
+function* unpackChunks(bytes) {
   const trailer = new DataView(bytes.slice(-GZIP_TRAILER_LENGTH).buffer);
-  if (trailer.getUint32(4, true) > MAX_UNPACKED_BYTE_COUNT) {
+  const statedByteCount = trailer.getUint32(4, true);
+  if (statedByteCount > MAX_UNPACKED_BYTE_COUNT) {
     throw new Error(`Content exceeds ${MAX_UNPACKED_BYTE_COUNT} bytes`);
   }
-  const content = gunzipSync(bytes);
-  if (crc32.buf(content) !== trailer.getInt32(0, true)) {
+  const chunks = [];
+  const gunzip = new Gunzip(chunk => chunks.push(chunk));
+  let checksum = 0;
+  let byteCount = 0;
+  for (let start = 0; start < bytes.length; start += UNPACK_STEP_BYTE_COUNT) {
+    const end = start + UNPACK_STEP_BYTE_COUNT;
+    gunzip.push(bytes.subarray(start, end), end >= bytes.length);
+    for (const chunk of chunks.splice(0)) {
+      byteCount += chunk.length;
+      if (byteCount > statedByteCount) {
+        throw new Error(`Content exceeds the stated ${statedByteCount} bytes`);
+      }
+      checksum = crc32.buf(chunk, checksum);
+      yield chunk;
+    }
+  }
+  if (checksum !== trailer.getInt32(0, true)) {
     throw new Error('CRC-32 of the content differs from the gzip trailer');
   }
-  return content;
 }
 
-function splitLines(content) {
-  const lines = [];
-  for (let start = 0; start < content.length;) {
-    const index = content.indexOf(LINE_FEED, start);
-    const end = index < 0 ? content.length : index;
-    lines.push(content.subarray(start, end));
-    start = end + 1;
+/** Yields the value of each line, with only one line in memory at a time. */
+function* parseLines(bytes) {
+  const lineParts = [];
+  const parseLine = () =>
+    JSON.parse(utf8toString(concatBytes(lineParts.splice(0))));
+  for (const chunk of unpackChunks(bytes)) {
+    let start = 0;
+    while (start < chunk.length) {
+      const index = chunk.indexOf(LINE_FEED, start);
+      const end = index < 0 ? chunk.length : index + 1;
+      lineParts.push(chunk.subarray(start, end));
+      if (index >= 0) {
+        yield parseLine();
+      }
+      start = end;
+    }
   }
-  return lines;
-}
-
-function parseLine(line) {
-  return JSON.parse(utf8toString(line));
+  if (lineParts.length > 0) {
+    yield parseLine();
+  }
 }
 
 function parseBackup(bytes) {
-  const [headerLine, ...pageLines] = splitLines(unpack(bytes));
-  const header = parseLine(headerLine);
+  const lines = parseLines(bytes);
+  const header = lines.next().value;
   if (header.format !== FORMAT) {
     throw new FileError('notBackup');
   }
   if (header.version > VERSION) {
     throw new FileError('newerBackup');
   }
-  const tables = {};
-  for (const line of pageLines) {
-    const {table, rows} = parseLine(line);
-    tables[table] ??= [];
-    tables[table].push(...z.array(ROW_SCHEMAS[table]).parse(rows));
+  const rowCounts = {};
+  for (const {table, rows} of lines) {
+    z.enum(BACKUP_TABLES).parse(table);
+    z.array(ROW_SCHEMAS[table]).parse(rows);
+    rowCounts[table] = (rowCounts[table] ?? 0) + rows.length;
   }
-  const missingTable = BACKUP_TABLES.find(table => !tables[table]);
+  const missingTable = BACKUP_TABLES.find(table => !(table in rowCounts));
   if (missingTable) {
     throw new Error(`Backup lacks the table ${missingTable}`);
   }
-  return {...headerSchema.parse(header), tables};
+  return {...headerSchema.parse(header), rowCounts, bytes};
 }
 
-/** Returns `{createdAt, company, tables}`, or throws a FileError. */
+/** Yields the `{table, rows}` pages of a `backup` that `readBackup` returned. */
+export function readBackupPages(backup) {
+  const lines = parseLines(backup.bytes);
+  lines.next();
+  return lines;
+}
+
+/**
+ * Checks the whole file. Returns `{createdAt, company, rowCounts, bytes}`, or
+ * throws a FileError.
+ */
 export function readBackup(bytes) {
   if (!hasSignature(bytes, GZIP_SIGNATURE)) {
     throw new FileError('notBackup');

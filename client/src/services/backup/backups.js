@@ -3,7 +3,7 @@ import {backupRepository} from '../../repositories/backupRepository';
 import {metadataRepository} from '../../repositories/metadataRepository';
 import {updateLocalCompany} from '../company/localCompany';
 import {shareBytes} from '../files/deviceFiles';
-import {BACKUP_TABLES, createBackupWriter} from './backupFile';
+import {BACKUP_TABLES, createBackupWriter, readBackupPages} from './backupFile';
 
 const BACKUP_MIME_TYPE = 'application/gzip';
 const SUMMARY_TABLES = ['products', 'clients', 'orders'];
@@ -55,7 +55,7 @@ export async function describeRestore(database, backup) {
     counts.push({
       table,
       currentCount: await backupRepository.countRows(database, table),
-      backupCount: backup.tables[table].length,
+      backupCount: backup.rowCounts[table],
     });
   }
   const company = await metadataRepository.get(database, 'company');
@@ -73,11 +73,10 @@ export async function describeRestore(database, backup) {
 export function restoreBackup(database, backup, nextInvoiceNo) {
   return database.runTransaction(async transaction => {
     for (const table of BACKUP_TABLES) {
-      await backupRepository.replaceTable(
-        transaction,
-        table,
-        backup.tables[table],
-      );
+      await backupRepository.clearTable(transaction, table);
+    }
+    for (const {table, rows} of readBackupPages(backup)) {
+      await backupRepository.saveRows(transaction, table, rows);
     }
     await metadataRepository.set(transaction, {
       company: backup.company,
