@@ -26,8 +26,6 @@ async function captureHomeAndRoute(phone, state) {
   await captureScreen(phone, `home/route-${state}`);
 }
 
-test.slow();
-
 test('Home and Route', async ({demoCompany, openPhone}) => {
   await captureHomeAndRoute(await openPhone({user: demoCompany.rep}), 'filled');
 });
@@ -64,7 +62,7 @@ test('Home and the supervisor area in Russian', async ({
     user: demoCompany.admin,
     languageTags: ['ru-RU'],
   });
-  await getButton(phone.page, /Раздел руководителя/).click();
+  await getButton(phone.page, /Раздел супервайзера/).click();
   await expect(getVisibleText(phone.page, 'Выручка за сегодня')).toBeVisible();
   await captureScreen(phone, 'home/russian-team');
 });

@@ -44,8 +44,6 @@ async function seedRegularClient({rep, clients, products, seedOrders}) {
   return client;
 }
 
-test.describe.configure({timeout: 300000});
-
 test('taking an order', async ({demoCompany, openPhone}) => {
   const client = await seedRegularClient(demoCompany);
   const phone = await openPhone({user: demoCompany.rep});

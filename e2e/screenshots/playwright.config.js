@@ -8,5 +8,6 @@ export default defineConfig(e2eConfig, {
   outputDir: fileURLToPath(
     new URL('../../out/screenshot-failures', import.meta.url),
   ),
+  timeout: 300000,
   use: {deviceScaleFactor: 2},
 });

@@ -67,7 +67,7 @@ test('an admin’s settings in Russian, with long names', async ({
   await openTab(phone.page, 'Настройки');
   await captureScreen(phone, 'settings/admin-russian');
 
-  await pressButton(phone.page, 'Пользователи');
+  await pressButton(phone.page, 'Сотрудники');
   await captureScreen(phone, 'admin/users-russian');
   await pressButton(phone.page, 'Пригласить сотрудника');
   await captureScreen(phone, 'admin/invite-russian');

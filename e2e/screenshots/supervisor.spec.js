@@ -44,8 +44,6 @@ async function openArea(openPhone, options) {
   return phone;
 }
 
-test.slow();
-
 test('the supervisor area', async ({demoCompany, openPhone}) => {
   await captureFilledArea(
     await openArea(openPhone, {user: demoCompany.admin}),

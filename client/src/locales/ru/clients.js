@@ -2,7 +2,7 @@ export const clients = {
   noDebt: 'Долга нет',
   prepaid: 'Аванс',
   overdueAmount: 'просрочено {{amount}}',
-  syncState: {pending: 'Ожидает учётную систему', error: 'Отклонён'},
+  syncState: {pending: 'Ожидает передачи в учёт', error: 'Отклонён'},
   fields: {
     name: 'Название',
     address: 'Адрес',

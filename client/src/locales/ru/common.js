@@ -1,7 +1,7 @@
 export const common = {
   appName: 'Routebook',
   crash: {
-    title: 'Экран перестал работать',
+    title: 'Произошёл сбой',
     message: 'Заказы и черновики сохранены на телефоне.',
     restart: 'Вернуться в начало',
   },
@@ -25,7 +25,7 @@ export const common = {
     loading: 'Загрузка',
     errorTitle: 'Не удалось загрузить',
     missingTitle: 'Этой записи нет на телефоне',
-    missingMessage: 'Она может появиться после синхронизации.',
+    missingMessage: 'Она может появиться после обмена с сервером.',
     noResultsTitle: 'Ничего не найдено',
     noResultsMessage: 'Проверьте написание или измените фильтры.',
     clearFilters: 'Сбросить фильтры',

@@ -1,6 +1,6 @@
 export const goods = {
   outOfStock: 'Нет в наличии',
-  offline: 'Нет сети',
+  offline: 'Нет связи',
   fromAccounting: 'Из учётной системы, на {{time}}',
   fields: {
     name: 'Название',
@@ -13,11 +13,11 @@ export const goods = {
   },
   list: {
     asOf: 'Остатки и цены на {{time}}',
-    search: 'Название, артикул, штрихкод',
+    search: 'Название, артикул, код',
     allGroups: 'Все группы',
     includeZeroStock: 'С нулевым остатком',
     saveAsDefault: 'Запомнить',
-    filterSaved: 'Товары будут открываться с этим фильтром',
+    filterSaved: 'Фильтр сохранён',
     new: 'Новый товар',
     add: 'Добавить товар',
     import: 'Загрузить из таблицы',
@@ -27,7 +27,7 @@ export const goods = {
     notSyncedTitle: 'Товаров пока нет',
     notSyncedMessage:
       'Товары, цены и остатки придут из учётной системы, когда администратор её подключит.',
-    sync: 'Синхронизировать',
+    sync: 'Выполнить обмен',
   },
   product: {
     title: 'Товар',

@@ -33,7 +33,7 @@ export const orderEntry = {
   picker: {
     search: 'Название, артикул, код',
     tabs: 'Какие товары показать',
-    usual: 'Обычные',
+    usual: 'Частые',
     all: 'Все товары',
     inOrder: 'В заказе',
     group: 'Группа',
@@ -41,7 +41,7 @@ export const orderEntry = {
     add: 'Добавить: {{name}}',
     review: 'К заказу',
     added: 'В заказе {{quantity}}',
-    noUsualTitle: 'Обычных товаров пока нет',
+    noUsualTitle: 'Частых товаров пока нет',
     noUsualMessage:
       'Здесь появится то, что заказывает этот клиент: добавить можно будет одним касанием.',
     browse: 'Открыть все товары',
@@ -110,7 +110,7 @@ export const orderEntry = {
     outdatedPrices_many: 'В прайсе изменилось {{count}} цен',
     outdatedPrices_other: 'В прайсе изменились {{count}} цены',
     useListPrices: 'Взять новые цены',
-    omitted: 'Не добавлено: больше нет в каталоге',
+    omitted: 'Не добавлены: их больше нет в каталоге',
     outOfStock_one: '{{count}} позиции нет в наличии',
     outOfStock_few: '{{count}} позиций нет в наличии',
     outOfStock_many: '{{count}} позиций нет в наличии',

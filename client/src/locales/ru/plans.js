@@ -2,7 +2,7 @@ export const plans = {
   emptyMessage:
     'Затем задайте планы продаж и визитов на месяц и следите здесь за выполнением.',
   teamSales: 'Продажи команды',
-  salesAgainstPlan: 'Продажи команды по плану',
+  salesAgainstPlan: 'Продажи команды и план',
   paceLegend: 'Пунктир: темп по плану',
   sales: 'Продажи',
   visits: 'Визиты {{visitCount}}/{{targetVisits}}',

@@ -13,8 +13,8 @@ export const routeBuilder = {
   save: 'Сохранить',
   saved: 'Маршрут сохранён',
   savedOffline:
-    'Маршрут сохранён. Он уйдёт представителю, когда появится сеть.',
-  discardMessage: 'Маршрут вернётся к последнему сохранённому виду.',
+    'Маршрут сохранён. Он уйдёт представителю, когда появится связь.',
+  discardMessage: 'Останется последняя сохранённая версия маршрута.',
   otherDrafts_one: 'Не сохранён {{count}} маршрут',
   otherDrafts_few: 'Не сохранены {{count}} маршрута',
   otherDrafts_many: 'Не сохранено {{count}} маршрутов',
@@ -53,7 +53,7 @@ export const routeBuilder = {
   },
   reassign: {
     title: 'Передать оставшиеся точки',
-    description: 'Коллеге, если кто-то не вышел',
+    description: 'Коллеге, если представитель отсутствует',
     chooseRep: 'Кому передать точки?',
     confirmTitle_one: 'Передать {{count}} точку?',
     confirmTitle_few: 'Передать {{count}} точки?',

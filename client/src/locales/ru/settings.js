@@ -3,12 +3,12 @@ export const settings = {
   sections: {company: 'Компания', app: 'Приложение и аккаунт'},
   account: {
     connectedMode: 'Сервер',
-    freeMode: 'Свободный режим, без аккаунта',
+    freeMode: 'Без аккаунта',
     openSupervision: 'Перейти к команде',
     openSales: 'Перейти к продажам',
   },
   sync: {
-    action: 'Синхронизировать',
+    action: 'Выполнить обмен',
     last: 'Последний обмен: {{time}}',
     unsent_one: 'Не отправлено {{count}} изменение',
     unsent_few: 'Не отправлено {{count}} изменения',
@@ -16,10 +16,10 @@ export const settings = {
     unsent_other: 'Не отправлено {{count}} изменения',
     states: {
       offline: 'Работа без связи',
-      failed: 'Обмен не удался',
+      failed: 'Сбой обмена',
       loading: 'Загрузка истории заказов',
       unsent: 'Изменения ждут отправки',
-      synced: 'Всё синхронизировано',
+      synced: 'Данные актуальны',
     },
   },
   company: {
@@ -67,7 +67,7 @@ export const settings = {
       'Оно будет удалено с телефона, и вернётся версия с сервера.',
     types: {
       saveClient: 'Данные клиента',
-      saveClientLocation: 'Координаты клиента',
+      saveClientLocation: 'Место клиента',
       saveRoute: 'Маршрут',
       checkIn: 'Визит',
       savePlan: 'План продаж',

@@ -14,7 +14,7 @@ export const validation = {
   prefixTooLong: `Не более ${MAX_INVOICE_PREFIX_LENGTH} символов`,
   invalidCharacter: 'В тексте есть недопустимый символ. Введите его заново',
   invalidId: 'Выберите из списка',
-  invalidDate: 'Выберите правильную дату',
+  invalidDate: 'Проверьте дату',
   invalidEmail: 'Введите адрес вида name@company.com',
   invalidCurrency: 'Введите код из трёх букв, например RUB',
   invalidCoordinate: 'Неверные координаты',
