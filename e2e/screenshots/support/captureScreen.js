@@ -70,6 +70,7 @@ async function expectNoViolations(scan, label) {
  */
 export async function captureScreen({page}, name) {
   await page.mouse.move(0, 0);
+  await expect(page.getByTestId('toast')).toBeHidden();
   await saveScreenshot(page, `${name}.light`);
   const fullScan = new AxeBuilder({page}).disableRules(BROWSER_ONLY_RULES);
   await expectNoViolations(fullScan, `${name}.light`);

@@ -30,7 +30,7 @@ export function showErrorToast(error) {
 function ToastCard({message, tone}) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.card}>
+    <View role="alert" testID="toast" style={styles.card}>
       <Icon name={TONE_ICONS[tone]} color={tone} />
       <ThemedText variant="label" style={styles.message}>
         {message}
