@@ -1,4 +1,4 @@
-import {hasWaitingOrders} from '../../backend/src/models/forwardingModel.js';
+import {countWaitingOrders} from '../../backend/src/models/forwardingModel.js';
 import {startConnectedCompany, waitUntil} from '../../dev/testing/index.js';
 import {openTestPhone} from '../../dev/testing/testPhone.js';
 import {signInAgain} from '../support/restorableServer.js';
@@ -90,7 +90,7 @@ export class Simulation {
       (await company
         .selectRows('clients')
         .where({syncState: 'pending'})
-        .first()) || hasWaitingOrders(server.database, company.id)
+        .first()) || (await countWaitingOrders(server.database, company.id)) > 0
     );
   }
 
