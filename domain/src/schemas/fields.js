@@ -94,6 +94,18 @@ export const currencySchema = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'invalidCurrency');
 
+/**
+ * Tells whether the comma in `text` more likely separates thousands: "10,000"
+ * must not become 10. A weight such as "1,250" is often typed with its last 0.
+ */
+function hasAmbiguousComma(text, scale) {
+  const pattern =
+    scale === QUANTITY_SCALE
+      ? /^-?[1-9]\d{0,2},000$/
+      : /^-?[1-9]\d{0,2},\d\d0$/;
+  return pattern.test(text);
+}
+
 function findDecimalProblem(value, {scale, sign, upperBound}) {
   if (value === null) {
     return 'invalidNumber';
@@ -123,7 +135,9 @@ function createDecimalSchema({format, ...rules}) {
     .max(MAX_DECIMAL_LENGTH, 'invalidNumber')
     .transform((text, context) => {
       const value = parseDecimal(text);
-      const problem = findDecimalProblem(value, rules);
+      const problem = hasAmbiguousComma(text, rules.scale)
+        ? 'ambiguousComma'
+        : findDecimalProblem(value, rules);
       if (problem) {
         context.issues.push({code: 'custom', message: problem, input: text});
         return z.NEVER;

@@ -20,6 +20,7 @@ export const VALIDATION_MESSAGES = {
   invalidCurrency: 'must be a three-letter ISO 4217 code',
   invalidCoordinate: 'must be a coordinate in degrees, with both lat and lng',
   invalidNumber: 'must be a decimal string such as 1500.25',
+  ambiguousComma: 'must not have a comma that may separate thousands',
   invalidInteger: 'must be an integer',
   notPositive: 'must be greater than 0',
   negative: 'must not be negative',
