@@ -10,6 +10,8 @@ const DEFAULT_LANGUAGE = 'en';
 /** Each language is named in itself, so that its speakers can find it. */
 export const LANGUAGE_NAMES = {en: 'English', ru: 'Русский'};
 
+export const DAY_CHANGED_EVENT = 'dayChanged';
+
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
@@ -17,6 +19,8 @@ i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   initAsync: false,
+  // Texts such as "Today" depend on the date as well as on the language.
+  react: {bindI18n: `languageChanged ${DAY_CHANGED_EVENT}`},
   // React escapes text, and the invoice template escapes its own values.
   interpolation: {escapeValue: false},
 });

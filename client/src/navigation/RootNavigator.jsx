@@ -6,6 +6,7 @@ import {SCREENS} from '../constants';
 import {useStores} from '../hooks/useStores';
 import {FirstSyncScreen, PasswordPromptScreen} from '../screens';
 import {SalesTabs, SupervisorTabs} from './AreaTabs';
+import {DayChangeNotifier} from './DayChangeNotifier';
 import {STACK_SCREENS} from './screenRegistry';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 
@@ -29,6 +30,7 @@ export const RootNavigator = observer(function RootNavigator() {
     <ThemedNavigationContainer
       ref={navigationRef}
       onReady={() => setIsNavigationReady(true)}>
+      <DayChangeNotifier />
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {isUsable ? (
           // A changed role closes the screens that were opened under the old one.
