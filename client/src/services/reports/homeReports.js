@@ -8,7 +8,6 @@ import {
   toMonthKey,
 } from '@routebook/domain';
 import {clientRepository} from '../../repositories/clientRepository';
-import {noticeRepository} from '../../repositories/noticeRepository';
 import {orderRepository} from '../../repositories/orderRepository';
 import {productRepository} from '../../repositories/productRepository';
 import {salesRepository} from '../../repositories/salesRepository';
@@ -47,6 +46,7 @@ export async function getRepHome(connection, {repId, date}) {
   const getProgress = await readPlanProgress(connection, {month, repId});
   const weekSales = await listWeekSales(connection, {date, repId});
   const monthSales = await listMonthSales(connection, {date, repId});
+  const unsentWork = await countUnsentWork(connection);
   const refusedCounts = await salesRepository.countRefusedByRep(connection);
   return {
     progress: getProgress(repId),
@@ -54,9 +54,9 @@ export async function getRepHome(connection, {repId, date}) {
     monthSum: sumDecimals(monthSales.map(day => day.sum)),
     todaySum: weekSales[weekSales.length - 1].sum,
     stops: await listStops(connection, {repId, date}),
-    unsentOrderCount: (await countUnsentWork(connection)).queuedOrderCount,
+    unsentOrderCount: unsentWork.queuedOrderCount,
+    draftCount: unsentWork.draftCount,
     refusedOrderCount: refusedCounts.get(repId) ?? 0,
-    notices: await noticeRepository.listAll(connection),
   };
 }
 

@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
 import {SCREENS} from '../../../constants';
+import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useOrderActions} from '../../../hooks/useOrderActions';
+import {useStores} from '../../../hooks/useStores';
 
 /** Without `repId`, the banner opens the refused orders of the whole team. */
 export function RefusedOrdersBanner({count, repId}) {
@@ -20,9 +23,27 @@ export function RefusedOrdersBanner({count, repId}) {
   ) : null;
 }
 
-/** Each notice opens its order, where the user dismisses it. */
-export function NoticeBanners({notices}) {
+export function DraftsBanner({count}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  return count > 0 ? (
+    <Banner
+      icon="pencil-outline"
+      title={t('today.drafts', {count})}
+      onPress={() =>
+        navigation.navigate(SCREENS.salesOrderList, {status: 'draft'})
+      }
+    />
+  ) : null;
+}
+
+/** Each notice opens its order, where the user dismisses it. */
+export function NoticeBanners() {
+  const {t} = useTranslation();
+  const {syncStore} = useStores();
+  const {data: notices = []} = useLiveQuery(
+    useCallback(() => syncStore.listNotices(), [syncStore]),
+  );
   const {openOrder} = useOrderActions();
   return notices.map(notice => (
     <Banner

@@ -17,7 +17,7 @@ import {formatQuantity, formatWholeMoney} from '../../../utils';
 import {SetupChecklist} from '../../admin/SetupChecklist/SetupChecklist';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {HistoryProgress} from './HistoryProgress';
-import {NoticeBanners, RefusedOrdersBanner} from './OrderAlerts';
+import {DraftsBanner, NoticeBanners, RefusedOrdersBanner} from './OrderAlerts';
 import {PlanHero} from './PlanHero';
 import {Shortcuts} from './Shortcuts';
 import {TodayRoute} from './TodayRoute';
@@ -66,7 +66,7 @@ const RepFigures = observer(function RepFigures({date, home}) {
         label={t('today.unsent.label')}
         value={formatQuantity(home.unsentOrderCount)}
         tone={home.unsentOrderCount > 0 ? 'warning' : 'success'}
-        onPress={() => openOrders({status: 'queued'})}
+        onPress={() => openOrders({repId: userId, status: 'queued'})}
       />
     </HeroRow>
   );
@@ -107,7 +107,8 @@ export const RepHome = observer(function RepHome({date}) {
               count={home.refusedOrderCount}
               repId={userId}
             />
-            <NoticeBanners notices={home.notices} />
+            <NoticeBanners />
+            <DraftsBanner count={home.draftCount} />
             {isHistoryLoaded ? (
               <RepFigures date={date} home={home} />
             ) : (

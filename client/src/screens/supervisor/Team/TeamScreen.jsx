@@ -23,7 +23,7 @@ import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatQuantity, formatWholeMoney} from '../../../utils';
 import {SetupChecklist} from '../../admin/SetupChecklist/SetupChecklist';
 import {DashboardSkeleton} from '../../main/Today/DashboardSkeleton';
-import {RefusedOrdersBanner} from '../../main/Today/OrderAlerts';
+import {NoticeBanners, RefusedOrdersBanner} from '../../main/Today/OrderAlerts';
 import {HistoryQueryView} from '../HistoryQueryView';
 import {NoRepsView} from '../NoRepsView';
 import {SupervisorHeader} from '../SupervisorHeader';
@@ -77,6 +77,7 @@ function TeamDay({date, team, currency}) {
         />
       </HeroRow>
       <RefusedOrdersBanner count={team.refusedOrderCount} />
+      <NoticeBanners />
       <SectionHeader
         title={t('team.members', {memberCount: team.members.length})}
         action={{
