@@ -96,6 +96,8 @@ export const orderEntry = {
     outdatedPrices_one: '{{count}} list price has changed',
     outdatedPrices_other: '{{count}} list prices have changed',
     useListPrices: 'Use the new prices',
+    archivedClient:
+      'This client is archived. Tap their name to choose another.',
     omitted: 'Left out: no longer in the catalog',
     outOfStock_one: '{{count}} item is out of stock',
     outOfStock_other: '{{count}} items are out of stock',

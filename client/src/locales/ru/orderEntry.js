@@ -110,6 +110,8 @@ export const orderEntry = {
     outdatedPrices_many: 'В прайсе изменилось {{count}} цен',
     outdatedPrices_other: 'В прайсе изменились {{count}} цены',
     useListPrices: 'Взять новые цены',
+    archivedClient:
+      'Этот клиент в архиве. Нажмите на него, чтобы выбрать другого.',
     omitted: 'Не добавлены: их больше нет в каталоге',
     outOfStock_one: '{{count}} позиции нет в наличии',
     outOfStock_few: '{{count}} позиций нет в наличии',

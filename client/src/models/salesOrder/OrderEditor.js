@@ -224,7 +224,13 @@ export class OrderEditor {
     }
   }
 
+  /** Last time's prices were agreed with the previous client, so they go. */
   setClient(client) {
+    if (client.id !== this.clientId) {
+      for (const line of this.lines) {
+        line.lastPrice = null;
+      }
+    }
     this.clientId = client.id;
     this.client = client;
   }

@@ -151,6 +151,14 @@ describe('a repeat', () => {
     expect(editor).toMatchObject({total: '10.00', changedPriceCount: 1});
   });
 
+  test('does not offer one client’s prices to another', async () => {
+    const editor = await store.openRepeatEditor(pastOrder);
+    const {clientStore} = phone.stores;
+    const otherId = await clientStore.saveClient({name: 'Station Kiosk'});
+    editor.setClient(await clientStore.findClient(otherId));
+    expect(editor.changedPriceCount).toBe(0);
+  });
+
   test('counts the products that are out of stock', async () => {
     expect((await store.openRepeatEditor(pastOrder)).outOfStockCount).toBe(1);
   });

@@ -42,11 +42,12 @@ export function useDetailActions(details) {
 
   const isComplete = Boolean(client) && order.lines.length > 0;
   const mainActions = [
-    isComplete && {
-      icon: 'repeat',
-      label: t('orders.detail.repeat'),
-      onPress: () => repeatOrder(order),
-    },
+    isComplete &&
+      !client.archived && {
+        icon: 'repeat',
+        label: t('orders.detail.repeat'),
+        onPress: () => repeatOrder(order),
+      },
     isComplete &&
       canShareInvoice(order) && {
         icon: 'share-variant',

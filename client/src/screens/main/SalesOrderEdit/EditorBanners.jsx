@@ -21,6 +21,9 @@ export const EditorBanners = observer(function EditorBanners({editor}) {
           message={t('orderEntry.edit.otherRep')}
         />
       )}
+      {editor.client?.archived && (
+        <Banner tone="warning" message={t('orderEntry.edit.archivedClient')} />
+      )}
       {changedPriceCount > 0 && (
         <Banner
           icon="tag-outline"
