@@ -1,9 +1,19 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {getErrorText} from '../../utils';
 import {Banner} from '../Banner/Banner';
 
-/** Shows a thrown `error` in the user's words, and nothing for null. */
+/** Shows and announces a thrown `error` in the user's words; nothing for null. */
 export function ErrorBanner({error, ...bannerProps}) {
-  return error ? (
-    <Banner tone="error" message={getErrorText(error)} {...bannerProps} />
+  const message = error && getErrorText(error);
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return message ? (
+    <Banner tone="error" message={message} {...bannerProps} />
   ) : null;
 }

@@ -1,8 +1,11 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {createThemedStyles, RADIUS, SPACING} from '../../constants';
 import {Icon} from '../Icon/Icon';
 import {PressableScale} from '../PressableScale/PressableScale';
 import {ThemedText} from '../ThemedText/ThemedText';
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A bottom-tabs `tabBar`. It reads the options `title`, `icon` and `activeIcon`. */
 export function TabBar({state, descriptors, navigation, insets}) {
@@ -28,7 +31,7 @@ export function TabBar({state, descriptors, navigation, insets}) {
         return (
           <PressableScale
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             pressedScale={0.92}
