@@ -88,7 +88,10 @@ test('a rep who is made a supervisor can switch to supervising', async ({
   }).toPass();
 });
 
-test('the last admin cannot give the role up', async ({openPhone, company}) => {
+test('the last admin cannot drop the admin role', async ({
+  openPhone,
+  company,
+}) => {
   const {page} = await openUser(openPhone, company.admin, company.admin);
 
   await pressButton(page, 'Change name or role');
@@ -141,7 +144,10 @@ test('deactivation signs the rep out and says why', async ({
   await expect(repPhone.page.getByText('You cannot sign in')).toBeVisible();
 });
 
-test('the next invoice number cannot go down', async ({openPhone, company}) => {
+test('the next invoice number cannot be decreased', async ({
+  openPhone,
+  company,
+}) => {
   await company.admin.api
     .patch('/company')
     .send({nextInvoiceNo: 50})

@@ -33,7 +33,7 @@ test('the camera counts a code once per presentation', async ({
   await expect(page.getByText('2 pcs in the order')).toBeVisible();
 });
 
-test('a stall of the app does not count a held code again', async ({
+test('a blocked JavaScript thread does not count a held code again', async ({
   company,
   openPhone,
 }) => {

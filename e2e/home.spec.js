@@ -77,7 +77,7 @@ test('a supervisor switches to the supervisor area and back', async ({
   await expect(getTab(page, 'Home')).toBeVisible();
 });
 
-test('a trader’s first steps give way to sales and the goods that ran out', async ({
+test('a trader’s first steps are replaced by sales and out-of-stock goods', async ({
   openStandalonePhone,
 }) => {
   const {page} = await startFreeMode(openStandalonePhone);

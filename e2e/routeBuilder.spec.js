@@ -130,7 +130,7 @@ test.describe('with a saved route', () => {
     await expectStops(page, [PANTRY, KIOSK, DELI]);
   });
 
-  test('a removal saved offline goes when the phone is online', async ({
+  test('a removal saved offline is uploaded when the phone is online', async ({
     company,
     server,
   }) => {
@@ -144,7 +144,7 @@ test.describe('with a saved route', () => {
     await expectServerStops({server, company}, [DELI, KIOSK]);
   });
 
-  test('an edit and the rep’s offline check-in both survive', async ({
+  test('an edit and the rep’s offline check-in are both kept', async ({
     company,
     openPhone,
   }) => {
@@ -197,7 +197,7 @@ test.describe('with a saved route', () => {
     await expectServerStops({server, company}, []);
   });
 
-  test('an unsaved edit outlives a restart and is announced on other routes', async ({
+  test('an unsaved edit persists across a restart and is announced on other routes', async ({
     company,
   }) => {
     await runStopAction(page, PANTRY, 'Remove from route');

@@ -18,7 +18,7 @@ async function openTraderSettings(openPhone, rowName) {
   return phone;
 }
 
-test('the chosen language outlasts a restart', async ({
+test('the chosen language persists across a restart', async ({
   openStandalonePhone,
 }) => {
   const phone = await openTraderSettings(openStandalonePhone, 'Language');
@@ -46,7 +46,7 @@ test('leaving an edited form asks first and keeps the text', async ({
   await expect(page.getByLabel('Company name')).toHaveValue('Maple Market');
 });
 
-test('a trader’s data is whole after signing in to a company and back', async ({
+test('a trader’s data is unchanged after signing in to a company and back', async ({
   openPhone,
   company,
 }) => {

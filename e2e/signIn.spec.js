@@ -68,7 +68,7 @@ test('a release build refuses a server address without HTTPS', async ({
   await expect(page.getByText('connects only over HTTPS')).toBeVisible();
 });
 
-test('an interrupted first sync goes on when the phone is back online', async ({
+test('an interrupted first sync resumes when the phone is back online', async ({
   openPhone,
   company,
 }) => {

@@ -89,7 +89,7 @@ test('a deactivated user is signed out and the queue is kept', async () => {
   await phone.waitForStatus(order, 'accepted');
 });
 
-test("the trader's data is whole after a visit to a company", async () => {
+test("the trader's data is unchanged after a visit to a company", async () => {
   const {phone, company} = fixture;
   await phone.sessionStore.startFreeMode();
   await phone.stores.catalogStore.saveProduct({

@@ -12,7 +12,7 @@ async function createStoreWithOrders(dates) {
   return salesOrderStore;
 }
 
-test('a day that a page cuts off is counted whole', async () => {
+test('a day that spans two pages has its full count', async () => {
   const store = await createStoreWithOrders([
     ...['2026-03-03', '2026-03-03'],
     ...['2026-03-02', '2026-03-02', '2026-03-02'],

@@ -87,7 +87,7 @@ test('an order that accounting refuses does not hold up the later ones', async (
   });
 });
 
-test('an order that our server rejects is marked, and the queue goes on', async () => {
+test('an order that our server rejects is marked, and the queue continues', async () => {
   const {phone} = fixture;
   const [first, second] = await queueOrdersOffline(phone, ['A', 'B']);
   phone.interceptRequest = answerWithError(
