@@ -90,9 +90,9 @@ export function defineTable({
     for (const chunk of splitIntoChunks(records, rowsPerInsert)) {
       const parameters = [];
       for (const record of chunk) {
-        columns.forEach((column, index) => {
-          parameters.push(serializers[index](record[column]));
-        });
+        for (let index = 0; index < columns.length; index += 1) {
+          parameters.push(serializers[index](record[columns[index]]));
+        }
       }
       await connection.execute(
         `INSERT OR ${conflictResolution} INTO ${name} (${columnList})

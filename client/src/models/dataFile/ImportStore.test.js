@@ -133,6 +133,18 @@ describe('products', () => {
     expect(sumDecimals(balances)).toBe('5000');
   });
 
+  test('a large file leaves the indexes as they were', async () => {
+    const listSchema = () =>
+      trader.database.execute('SELECT sql FROM sqlite_master ORDER BY name');
+    const schema = await listSchema();
+    const names = Array.from({length: 2000}, (_, index) => `Tea ${index}`);
+
+    const store = await importFile(`Name\n${names.join('\n')}`);
+
+    expect(store.report.addedCount).toBe(names.length);
+    expect(await listSchema()).toEqual(schema);
+  });
+
   test('a failed write imports nothing and returns to the preview', async () => {
     trader.controls.setState({failingSqlPattern: 'INTO stockMoves'});
     const store = await importFile(PRICE_LIST);

@@ -1,8 +1,11 @@
 import {listAllPages} from '../../repositories/listAllPages';
+import {productRepository} from '../../repositories/productRepository';
 import {IMPORT_TARGETS, getChangedValues} from './importTargets';
 import {matchRecords} from './matchRecords';
 
 const ROWS_PER_PROGRESS_STEP = 1000;
+/** From this many rows, building the goods index anew beats updating it. */
+const MIN_INDEX_REBUILD_ROW_COUNT = 2000;
 
 async function listStoredRecords(connection, repository) {
   const listRecords = archived =>
@@ -75,6 +78,11 @@ export function importRecords(
     const updates = listUpdates(plan, shouldUpdateBalances);
     const entries = [...plan.additions, ...updates];
     const updatedAt = new Date().toISOString();
+    const shouldRebuildIndex =
+      entity === 'products' && entries.length >= MIN_INDEX_REBUILD_ROW_COUNT;
+    if (shouldRebuildIndex) {
+      await productRepository.dropSearchIndex(transaction);
+    }
     for (
       let start = 0;
       start < entries.length;
@@ -89,6 +97,9 @@ export function importRecords(
         savedCount: start + batch.length,
         totalCount: entries.length,
       });
+    }
+    if (shouldRebuildIndex) {
+      await productRepository.createSearchIndex(transaction);
     }
     return summarizePlan(plan, updates);
   });
