@@ -33,7 +33,14 @@ export function Banner({
           </ThemedText>
         ) : null}
         {message ? <ThemedText color={tone}>{message}</ThemedText> : null}
-        {action && <LinkButton color={tone} style={styles.link} {...action} />}
+        {action && (
+          <LinkButton
+            isUnderlined
+            color={tone}
+            style={styles.link}
+            {...action}
+          />
+        )}
       </View>
       {onPress && (
         <Icon name="chevron-right" color={tone} style={styles.chevron} />
@@ -51,6 +58,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   texts: {flex: 1},
-  link: {alignSelf: 'flex-start', marginBottom: -10},
+  link: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginBottom: -10,
+  },
   chevron: {alignSelf: 'center'},
 });

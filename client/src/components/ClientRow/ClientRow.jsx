@@ -2,6 +2,7 @@ import {compareDecimals, isPositive} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SPACING} from '../../constants';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {formatMoney} from '../../utils';
 import {Avatar} from '../Avatar/Avatar';
 import {ListRow} from '../ListRow/ListRow';
@@ -19,13 +20,16 @@ export function ClientRow({client, currency, ...rowProps}) {
   const {name, address, debt, overdueDebt, syncState} = client;
   const badge = SYNC_BADGES[syncState];
   const debtSign = compareDecimals(debt, '0');
-  const debtCaption = isPositive(overdueDebt) ? (
+  const isNarrow = useIsNarrow();
+  const overdueText = isPositive(overdueDebt) && (
     <ThemedText variant="captionStrong" color="error">
       {t('clients.overdueAmount', {amount: formatMoney(overdueDebt, currency)})}
     </ThemedText>
-  ) : (
-    t(debtSign < 0 ? 'clients.prepaid' : 'clients.fields.debt')
   );
+  // Beside the name, a wide caption would push the debt onto a line of its own.
+  const debtCaption =
+    (!isNarrow && overdueText) ||
+    t(debtSign < 0 ? 'clients.prepaid' : 'clients.fields.debt');
   return (
     <ListRow
       left={<Avatar name={name} />}
@@ -37,6 +41,7 @@ export function ClientRow({client, currency, ...rowProps}) {
       }
       hasChevron={false}
       {...rowProps}>
+      {isNarrow && overdueText}
       {badge && (
         <StatusBadge
           {...badge}

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {RADIUS, SPACING, useTheme} from '../../constants';
 import {ActionButton} from '../ActionButton/ActionButton';
 import {IconTile} from '../IconTile/IconTile';
@@ -6,6 +6,8 @@ import {LinkButton} from '../LinkButton/LinkButton';
 import {ThemedText} from '../ThemedText/ThemedText';
 
 const HALO_ALPHA_HEX = '66';
+/** In a shorter window the halo would push the action out of view. */
+const HALO_MIN_WINDOW_HEIGHT = 700;
 
 /**
  * Fills the free space with a prompt. `action` and `secondaryAction` are button
@@ -22,11 +24,19 @@ export function EmptyListView({
   children,
 }) {
   const {tones} = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  const hasHalo = !isCompact && height / fontScale >= HALO_MIN_WINDOW_HEIGHT;
+  const tileSize = hasHalo ? 92 : 64;
   const haloColor = tones[tone].tint + HALO_ALPHA_HEX;
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <View style={!isCompact && [styles.halo, {backgroundColor: haloColor}]}>
-        <IconTile icon={icon} tone={tone} size={isCompact ? 52 : 92} isRound />
+      <View style={hasHalo && [styles.halo, {backgroundColor: haloColor}]}>
+        <IconTile
+          icon={icon}
+          tone={tone}
+          size={isCompact ? 52 : tileSize}
+          isRound
+        />
       </View>
       <ThemedText
         role="heading"

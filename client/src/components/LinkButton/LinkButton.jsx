@@ -8,6 +8,7 @@ export function LinkButton({
   label,
   icon,
   color = 'primary',
+  isUnderlined = false,
   style,
   ...pressableProps
 }) {
@@ -17,7 +18,10 @@ export function LinkButton({
       style={[styles.button, style]}
       {...pressableProps}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <ThemedText variant="label" color={color} style={styles.label}>
+      <ThemedText
+        variant="label"
+        color={color}
+        style={[styles.label, isUnderlined && styles.underlined]}>
         {label}
       </ThemedText>
     </PressableScale>
@@ -34,4 +38,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
   },
   label: {flexShrink: 1},
+  underlined: {textDecorationLine: 'underline'},
 });

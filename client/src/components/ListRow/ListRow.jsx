@@ -25,6 +25,7 @@ export function ListRow({
   left = icon && <IconTile icon={icon} tone={tone} />,
   title,
   titleColor,
+  titleLineCount = 2,
   subtitle,
   value,
   valueColor,
@@ -43,7 +44,10 @@ export function ListRow({
       {left}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <ThemedText variant="rowTitle" color={titleColor} numberOfLines={2}>
+          <ThemedText
+            variant="rowTitle"
+            color={titleColor}
+            numberOfLines={titleLineCount}>
             {title}
           </ThemedText>
           <Caption numberOfLines={3}>{subtitle}</Caption>

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
   },
   side: {flexDirection: 'row', minWidth: SIZES.touchTarget},
   rightSide: {justifyContent: 'flex-end'},

@@ -28,6 +28,7 @@ export function ClientContacts({client}) {
           icon="map-marker"
           tone="accent"
           title={address}
+          titleLineCount={5}
           subtitle={t('clients.client.openMaps')}
           onPress={() =>
             linking.openMaps({address, lat, lng}).catch(showNoAppToast)

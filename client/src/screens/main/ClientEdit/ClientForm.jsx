@@ -13,12 +13,12 @@ import {useStores} from '../../../hooks/useStores';
 import {formatDecimalInput} from '../../../utils';
 import {ArchiveButton} from '../Archive/ArchiveButton';
 
-/** The fields that accounting owns once it has the client, with their kinds. */
+/** The fields that accounting owns once it has the client, with their props. */
 const CONTACT_FIELDS = {
-  name: 'text',
-  address: 'text',
-  phone: 'phone',
-  taxId: 'code',
+  name: {kind: 'text', icon: 'storefront-outline'},
+  address: {kind: 'text', icon: 'map-marker-outline'},
+  phone: {kind: 'phone', icon: 'phone-outline'},
+  taxId: {kind: 'code', icon: 'card-account-details-outline'},
 };
 const DEBT_FIELDS = ['debt', 'overdueDebt'];
 
@@ -75,14 +75,14 @@ export function ClientForm({header, client, onSaved}) {
           message={t('clients.edit.ownedByAccounting')}
         />
       )}
-      {Object.entries(CONTACT_FIELDS).map(([name, kind]) => (
+      {Object.entries(CONTACT_FIELDS).map(([name, fieldProps]) => (
         <FormField
           key={name}
           control={control}
           name={name}
-          kind={kind}
           label={t(`clients.fields.${name}`)}
           readOnly={isLinked}
+          {...fieldProps}
         />
       ))}
       <FormField

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListToolbar, PagedList, SearchField} from '../../../components';
+import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
@@ -17,16 +18,21 @@ export function ClientSearchList(listProps) {
       [clientStore, query],
     ),
   );
+  const {data: clientCount} = useLiveQuery(
+    useCallback(() => clientStore.countClients(), [clientStore]),
+  );
 
   return (
     <>
-      <ListToolbar>
-        <SearchField
-          placeholder={t('clients.list.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </ListToolbar>
+      {clientCount !== 0 && (
+        <ListToolbar>
+          <SearchField
+            placeholder={t('clients.list.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </ListToolbar>
+      )}
       <PagedList
         query={clients}
         isFiltered={query !== ''}

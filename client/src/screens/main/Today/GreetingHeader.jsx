@@ -34,7 +34,7 @@ export function GreetingHeader({now, userName, badge}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  header: {gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   topLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
