@@ -1,3 +1,4 @@
 export * from './screenNames';
 export * from './theme';
+export * from './useIsNarrow';
 export * from './useTheme';

@@ -4,6 +4,7 @@ import {
   RADIUS,
   SIZES,
   SPACING,
+  useIsNarrow,
   useTheme,
 } from '../../constants';
 import {Icon} from '../Icon/Icon';
@@ -35,6 +36,8 @@ export function ActionButton({
   const {colors} = useTheme();
   const {handlePress, isPending} = useGuardedPress(onPress);
   const hasSpinner = isBusy || isPending;
+  // In a narrow window the label needs the icon's room to stay on one line.
+  const hasIcon = !useIsNarrow() && Boolean(icon);
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -54,7 +57,7 @@ export function ActionButton({
       ]}
       {...pressableProps}>
       {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!hasSpinner && icon && <Icon name={icon} size={20} color={color} />}
+      {!hasSpinner && hasIcon && <Icon name={icon} size={20} color={color} />}
       <ThemedText
         variant={isCompact ? 'label' : 'section'}
         color={color}

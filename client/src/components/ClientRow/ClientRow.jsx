@@ -1,8 +1,7 @@
 import {compareDecimals, isPositive} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../constants';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {SPACING, useIsNarrow} from '../../constants';
 import {formatMoney} from '../../utils';
 import {Avatar} from '../Avatar/Avatar';
 import {ListRow} from '../ListRow/ListRow';

@@ -26,7 +26,11 @@ export function ScreenHeader({title, subtitle, left, right}) {
     <View style={styles.header}>
       <View style={styles.side}>{left ?? backButton}</View>
       <View style={styles.titles}>
-        <ThemedText role="heading" variant="header" numberOfLines={1}>
+        <ThemedText
+          role="heading"
+          variant="header"
+          align="center"
+          numberOfLines={2}>
           {title}
         </ThemedText>
         {subtitle ? (

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   // The touch target overlaps the gaps around the header.
-  action: {maxWidth: '55%', marginVertical: -11},
+  action: {justifyContent: 'flex-end', maxWidth: '55%', marginVertical: -11},
 });

@@ -7,8 +7,13 @@ import {
   QuantityStepper,
   ThemedText,
 } from '../../../components';
-import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
-import {useIsNarrow} from '../../../hooks/useIsNarrow';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZES,
+  SPACING,
+  useIsNarrow,
+} from '../../../constants';
 import {formatPrice, formatQuantity} from '../../../utils';
 import {addToOrder} from '../OrderEntry/addToOrder';
 import {formatDueReason} from './usualText';

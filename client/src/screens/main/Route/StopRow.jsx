@@ -3,8 +3,7 @@ import {isPlannedStop, isPositive} from '@routebook/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconTile, ListRow, StatusBadge, ThemedText} from '../../../components';
-import {SCREENS, SPACING} from '../../../constants';
-import {useIsNarrow} from '../../../hooks/useIsNarrow';
+import {SCREENS, SPACING, useIsNarrow} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
 import {formatMoney, formatTime, formatWholeMoney} from '../../../utils';
 

@@ -13,7 +13,6 @@ import {
   ScreenContainer,
   ScreenHeader,
 } from '../../../components';
-import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
@@ -22,7 +21,6 @@ import {OrderSummary} from './OrderSummary';
 import {useDetailActions} from './useDetailActions';
 
 function FooterButtons({actions}) {
-  const hasIcons = !useIsNarrow();
   return (
     <ButtonRow>
       {actions.map((action, index) => (
@@ -30,7 +28,7 @@ function FooterButtons({actions}) {
           key={action.icon}
           variant={index === actions.length - 1 ? 'primary' : 'tinted'}
           {...action}
-          icon={hasIcons && action.icon}
+          icon={action.icon}
         />
       ))}
     </ButtonRow>
@@ -108,6 +106,7 @@ export const SalesOrderScreen = observer(function SalesOrderScreen({
         renderItem={({item: line}) => (
           <ListRow
             title={line.name}
+            titleLineCount={4}
             subtitle={`${formatQuantity(line.qty, line.unit)} × ${formatPrice(line.price, currency)}`}
             value={formatMoney(line.sum, currency)}
           />

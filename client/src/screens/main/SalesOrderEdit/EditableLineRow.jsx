@@ -8,8 +8,13 @@ import {
   QuantityStepper,
   ThemedText,
 } from '../../../components';
-import {createThemedStyles, RADIUS, SIZES, SPACING} from '../../../constants';
-import {useIsNarrow} from '../../../hooks/useIsNarrow';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZES,
+  SPACING,
+  useIsNarrow,
+} from '../../../constants';
 import {formatMoney, formatPrice} from '../../../utils';
 import {getLineNotes} from './lineNotes';
 

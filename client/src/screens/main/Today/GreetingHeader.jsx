@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '../../../components';
-import {SPACING} from '../../../constants';
-import {useIsNarrow} from '../../../hooks/useIsNarrow';
+import {SPACING, useIsNarrow} from '../../../constants';
 import {formatDate} from '../../../utils';
 
 function getDayPart(hour) {
