@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from '@playwright/test';
-import {findChromiumPath} from '../dev/preview/server/chromium.js';
+import {getChromiumLaunchOptions} from '../dev/preview/server/chromium.js';
 
 function resolvePath(relativePath) {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -20,7 +20,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 15000,
-    launchOptions: {executablePath: findChromiumPath()},
+    launchOptions: getChromiumLaunchOptions(),
     locale: 'en-US',
     screenshot: 'only-on-failure',
     trace: 'off',

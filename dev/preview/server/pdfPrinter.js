@@ -1,5 +1,5 @@
 import {chromium} from '@playwright/test';
-import {findChromiumPath} from './chromium.js';
+import {getChromiumLaunchOptions} from './chromium.js';
 
 /** The page margin of the phone's PDF adapter. */
 const MARGIN = '14mm';
@@ -10,7 +10,7 @@ export function createPdfPrinter() {
 
   async function printPdf(html) {
     browserLaunch ??= chromium.launch({
-      executablePath: findChromiumPath(),
+      ...getChromiumLaunchOptions(),
       // The owner of the printer handles signals, and calls close().
       handleSIGINT: false,
       handleSIGTERM: false,
