@@ -69,6 +69,7 @@ test('list states', async ({company, openPhone}) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(phone, 'goods/list-error');
   await phone.setState({failingSqlPattern: null});
+  await getButton(page, 'Close').click();
   await page.getByRole('searchbox').fill('caviar');
   await expect(getVisibleText(page, 'Nothing found')).toBeVisible();
   await captureScreen(phone, 'goods/list-no-results');

@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({colors, tones}) => ({
     backgroundColor: colors.surface,
   },
   selectedPill: {backgroundColor: tones.primary.tint},
-  label: {fontSize: 11},
+  label: {fontSize: 11, letterSpacing: -0.2},
 }));

@@ -66,7 +66,7 @@ export const today = {
     client: {title: 'Добавьте клиента', subtitle: 'Достаточно названия'},
     order: {
       title: 'Примите заказ',
-      subtitle: 'Остаток уменьшится, накладная будет готова',
+      subtitle: 'Остаток и накладная — автоматически',
     },
     existingData: 'Данные уже есть?',
     import: {title: 'Загрузить товары', subtitle: 'Из файла CSV или Excel'},

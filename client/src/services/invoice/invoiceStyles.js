@@ -43,8 +43,8 @@ h1 { color: #0065d4; font-size: 28px; line-height: 34px; }
 .party { font-size: 14px; font-weight: 700; margin: 4px 0; }
 .lines th { background: #eef4fd; padding: 7px 6px; }
 .lines td { border-bottom: 1px solid #e1e4ea; padding: 5px 6px; }
-.totals { margin: 12px 0 0 auto; width: 380px; }
-.totals td { padding: 4px 6px; }
+.totals { margin: 12px 0 0 auto; table-layout: auto; width: 50%; }
+.totals td { padding: 4px 6px 4px 0; }
 .total { font-size: 18px; font-weight: 700; line-height: 24px; }
 .comment { margin-top: 16px; }
 .signatures { margin-top: 48px; }

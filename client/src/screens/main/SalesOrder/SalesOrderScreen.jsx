@@ -28,7 +28,6 @@ function FooterButtons({actions}) {
           key={action.icon}
           variant={index === actions.length - 1 ? 'primary' : 'tinted'}
           {...action}
-          icon={action.icon}
         />
       ))}
     </ButtonRow>
