@@ -108,6 +108,7 @@ test('Home while it loads and when it fails', async ({company, openPhone}) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(phone, 'home/error');
   await openSupervisorTab(page, 'Team');
+  await getButton(page, 'Close').click();
   await captureScreen(phone, 'supervisor/team-history');
 
   await phone.setState({

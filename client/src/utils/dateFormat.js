@@ -26,6 +26,9 @@ const DATE_PATTERNS = {
   monthName: 'LLLL',
 };
 
+/** Russian calendars abbreviate a weekday to two letters. */
+const LANGUAGE_PATTERNS = {ru: {weekdayShort: 'EEEEEE'}};
+
 const RELATIVE_DAY_KEYS = new Map([
   [-1, 'common.dates.yesterday'],
   [0, 'common.dates.today'],
@@ -39,7 +42,8 @@ function toDate(value) {
 /** `style` is a key of DATE_PATTERNS. The default omits the current year. */
 export function formatDate(value, style) {
   const date = toDate(value);
-  const pattern = DATE_PATTERNS[style ?? (isThisYear(date) ? 'day' : 'full')];
+  const key = style ?? (isThisYear(date) ? 'day' : 'full');
+  const pattern = LANGUAGE_PATTERNS[i18n.language]?.[key] ?? DATE_PATTERNS[key];
   const text = format(date, pattern, {locale: DATE_LOCALES[i18n.language]});
   return text[0].toUpperCase() + text.slice(1);
 }

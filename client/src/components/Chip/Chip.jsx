@@ -29,7 +29,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     borderRadius: RADIUS.round,
     backgroundColor: colors.surface,
   },

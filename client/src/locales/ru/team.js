@@ -1,5 +1,5 @@
 export const team = {
-  live: 'Онлайн',
+  live: 'На связи',
   dataAsOf: 'Данные на {{time}}',
   salesArea: {
     label: 'Раздел продаж',

@@ -15,7 +15,7 @@ import {
   SectionHeader,
   ThemedText,
 } from '../../../components';
-import {SCREENS, SPACING} from '../../../constants';
+import {SCREENS} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
 import {formatDate, formatMoney} from '../../../utils';
 import {ProblemBanners, WaitBanner} from './OrderBanners';
@@ -112,12 +112,11 @@ export const OrderSummary = observer(function OrderSummary({details}) {
           />
         )}
         {order.comment && (
-          <View style={styles.comment}>
-            <ThemedText color="secondary">
-              {t('orders.detail.comment')}
-            </ThemedText>
-            <ThemedText selectable>{order.comment}</ThemedText>
-          </View>
+          <KeyValueRow
+            isMultiline
+            label={t('orders.detail.comment')}
+            value={order.comment}
+          />
         )}
       </RowGroup>
       <SectionHeader
@@ -133,5 +132,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  comment: {gap: 2, paddingVertical: SPACING.md},
 });

@@ -39,6 +39,7 @@ export const CompanyEditScreen = observer(function CompanyEditScreen() {
             key={name}
             label={t(`settings.company.fields.${name}`)}
             value={company[name] || null}
+            isMultiline={name === 'invoiceDetails'}
           />
         ))}
       </RowGroup>

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, ScreenContainer} from '../../../components';
-import {SCREENS} from '../../../constants';
+import {Card, ScreenContainer, ThemedText} from '../../../components';
+import {SCREENS, useIsNarrow} from '../../../constants';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useNow} from '../../../hooks/useNow';
 import {useStores} from '../../../hooks/useStores';
@@ -19,14 +19,19 @@ function CheckInCard({user, visit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const getClientName = useClientName();
+  const isNarrow = useIsNarrow();
+  const timeAgo = visit && formatTimeAgo(visit.checkInAt);
   return (
     <Card testID="checkInCard">
       <MemberRow
         user={user}
         subtitle={visit ? getClientName(visit) : t('team.noCheckIn')}
-        valueCaption={visit && formatTimeAgo(visit.checkInAt)}
-        onPress={() => navigation.navigate(SCREENS.repDay, {repId: user.id})}
-      />
+        valueCaption={!isNarrow && timeAgo}
+        onPress={() => navigation.navigate(SCREENS.repDay, {repId: user.id})}>
+        {isNarrow && visit && (
+          <ThemedText variant="caption">{timeAgo}</ThemedText>
+        )}
+      </MemberRow>
       {visit && <VisitLocation visit={visit} />}
     </Card>
   );

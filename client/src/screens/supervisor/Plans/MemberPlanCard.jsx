@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, ProgressBar, StatusBadge, ThemedText} from '../../../components';
-import {SPACING} from '../../../constants';
+import {SPACING, useIsNarrow} from '../../../constants';
 import {formatPercent, formatWholeMoney} from '../../../utils';
 import {MemberRow} from '../MemberRow';
 
@@ -16,6 +16,8 @@ const PACE_TONES = {
 export function MemberPlanCard({member, currency, onPress}) {
   const {t} = useTranslation();
   const {user, pace, sumPercent, visitPercent} = member;
+  const isNarrow = useIsNarrow();
+  const barStyle = !isNarrow && styles.bar;
   const sum = formatWholeMoney(member.sum, currency);
 
   if (!member.hasPlan) {
@@ -47,19 +49,19 @@ export function MemberPlanCard({member, currency, onPress}) {
           )
         }
       />
-      <View style={styles.bars}>
+      <View style={isNarrow ? styles.stackedBars : styles.bars}>
         <ProgressBar
           label={t('plans.sales')}
           valueText={formatPercent(sumPercent)}
           percent={sumPercent}
-          style={styles.bar}
+          style={barStyle}
         />
         <ProgressBar
           tone="accent"
           label={t('plans.visits', member)}
           valueText={formatPercent(visitPercent)}
           percent={visitPercent}
-          style={styles.bar}
+          style={barStyle}
         />
       </View>
     </Card>
@@ -68,5 +70,6 @@ export function MemberPlanCard({member, currency, onPress}) {
 
 const styles = StyleSheet.create({
   bars: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md},
+  stackedBars: {gap: SPACING.sm},
   bar: {flex: 1},
 });
