@@ -137,6 +137,22 @@ test('a double tap on Send makes one order', async ({company, openPhone}) => {
   expect(company.accounting.getDocuments()).toHaveLength(1);
 });
 
+test('an order takes no more items while Send waits for the database', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openNewOrder(openPhone, company);
+  const {page} = phone;
+  await addLines(page, [{name: 'Apple Juice'}]);
+  await phone.setState({heldSqlPattern: 'INTO outbox'});
+  await getButton(page, 'Send').click();
+
+  await getButton(page, 'Add items').click({force: true});
+  await phone.setState({heldSqlPattern: null});
+
+  await expect(getOrderStatus(page)).toContainText('Accepted');
+});
+
 test('a double tap on Review order does not send the order', async ({
   company,
   openPhone,

@@ -33,6 +33,8 @@ export class OrderEditor {
   omittedNames = [];
   /** The `{code, lineName}` that blocked Send, until the next change. */
   sendProblem = null;
+  /** From Send on: a later change would not be part of the order. */
+  isLocked = false;
 
   constructor(session, order) {
     this.session = session;
@@ -245,6 +247,7 @@ export class OrderEditor {
 
   /** Returns the stored order, or null when `sendProblem` blocks it. */
   async send() {
+    this.isLocked = true;
     try {
       return await this.writer.send();
     } catch (error) {
@@ -260,6 +263,10 @@ export class OrderEditor {
         };
       });
       return null;
+    } finally {
+      runInAction(() => {
+        this.isLocked = this.writer.sentOrder !== null;
+      });
     }
   }
 }

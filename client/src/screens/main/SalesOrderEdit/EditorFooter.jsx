@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {
   ActionButton,
   Banner,
@@ -72,6 +72,7 @@ export const EditorFooter = observer(function EditorFooter({
   }
 
   async function send() {
+    Keyboard.dismiss();
     const order = await editor.send();
     if (order && order.status !== 'draft' && navigation.isFocused()) {
       onStored();

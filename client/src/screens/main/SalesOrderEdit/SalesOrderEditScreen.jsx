@@ -142,13 +142,17 @@ export const SalesOrderEditScreen = observer(function SalesOrderEditScreen() {
           onStored={allowLeaving}
         />
       }>
-      <LineList editor={editor} currency={currency} onType={openLineSheet} />
+      <View style={[styles.list, editor.isLocked && styles.lockedList]}>
+        <LineList editor={editor} currency={currency} onType={openLineSheet} />
+      </View>
       <LineSheet editor={editor} currency={currency} {...lineSheetProps} />
     </ScreenContainer>
   );
 });
 
 const styles = StyleSheet.create({
+  list: {flex: 1},
+  lockedList: {pointerEvents: 'none'},
   content: {padding: SPACING.lg, paddingTop: SPACING.xs},
   header: {gap: SPACING.md, paddingBottom: SPACING.md},
   emptyCard: {paddingBottom: SPACING.lg},
