@@ -11,7 +11,6 @@ const FALLBACK_POLL_INTERVAL_MS = 60 * 1000;
 
 /** Decides when to sync, and runs one sync at a time: push, then pull. */
 export class SyncEngine {
-  isSyncing = false;
   /** The phone's own report, corrected when a request gets through. */
   isOnline = true;
   pushError = null;
@@ -37,7 +36,6 @@ export class SyncEngine {
       onEvent: () => this.requestSync(),
     });
     makeObservable(this, {
-      isSyncing: observable,
       isOnline: observable,
       pushError: observableRef,
       pullError: observableRef,
@@ -99,14 +97,13 @@ export class SyncEngine {
   }
 
   async runRequestedSyncs() {
-    this.setState({isSyncing: true});
     while (this.isRequested && !this.isStopped) {
       this.isRequested = false;
       await this.push();
       await this.pull();
     }
     this.currentRun = null;
-    this.setState({isSyncing: false});
+
     this.schedulePoll();
   }
 

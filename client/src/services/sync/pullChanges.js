@@ -98,7 +98,7 @@ async function savePulledProducts(transaction, products, state, nextState) {
 }
 
 /** Stores one `page` of `GET /sync` together with its cursor. */
-export async function applySyncPage(transaction, page) {
+async function applySyncPage(transaction, page) {
   let pullState = await getPullState(transaction);
   const isRestored = hasNewEpoch(pullState, page);
   if (isRestored) {

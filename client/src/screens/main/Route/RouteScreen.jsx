@@ -16,8 +16,9 @@ import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatDate} from '../../../utils';
 import {HistoryProgress} from '../Today/HistoryProgress';
+import {CalendarButton} from './CalendarButton';
 import {RouteProgress} from './RouteProgress';
-import {CalendarButton, RouteWeek} from './RouteWeek';
+import {RouteWeek} from './RouteWeek';
 import {StopRow} from './StopRow';
 import {TodayStopList} from './TodayStopList';
 

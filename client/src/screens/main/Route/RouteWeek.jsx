@@ -1,6 +1,5 @@
-import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {DateSheet, IconButton, WeekStrip} from '../../../components';
+import {useCallback} from 'react';
+import {WeekStrip} from '../../../components';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useStores} from '../../../hooks/useStores';
 
@@ -20,26 +19,5 @@ export function RouteWeek({repId, date, today, selectDate}) {
       routeDates={routeDates}
       onChange={selectDate}
     />
-  );
-}
-
-export function CalendarButton({date, selectDate}) {
-  const {t} = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon="calendar-month-outline"
-        label={t('route.chooseDay')}
-        onPress={() => setIsVisible(true)}
-      />
-      <DateSheet
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
-        title={t('route.chooseDay')}
-        value={date}
-        onChange={selectDate}
-      />
-    </>
   );
 }

@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {isPlannedStop, isPositive} from '@routebook/domain';
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconTile, ListRow, StatusBadge, ThemedText} from '../../../components';
 import {SCREENS, SPACING, useIsNarrow} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
 import {formatMoney, formatTime, formatWholeMoney} from '../../../utils';
+import {getStopName} from './stopName';
 
 const STOP_APPEARANCES = {
   planned: {tone: 'primary'},
@@ -32,11 +34,6 @@ export function StopMarker({
   );
 }
 
-export function useClientName() {
-  const {t} = useTranslation();
-  return stop => stop.client.name ?? t('orders.unknownClient');
-}
-
 function StopResult({stop, currency}) {
   const {t} = useTranslation();
   const facts = [
@@ -54,11 +51,15 @@ function StopResult({stop, currency}) {
 }
 
 /** A stop that opens its client. The current one shows an overdue debt. */
-export function StopRow({stop, isCurrent = false, hasStatus = false, style}) {
+export const StopRow = observer(function StopRow({
+  stop,
+  isCurrent = false,
+  hasStatus = false,
+  style,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {currency} = useStores().companyStore;
-  const getClientName = useClientName();
   const isNarrow = useIsNarrow();
   const {client, status} = stop;
 
@@ -80,7 +81,7 @@ export function StopRow({stop, isCurrent = false, hasStatus = false, style}) {
     <ListRow
       testID="routeStop"
       left={<StopMarker stop={stop} isCurrent={isCurrent} />}
-      title={getClientName(stop)}
+      title={getStopName(stop)}
       subtitle={client.address}
       right={
         badge &&
@@ -97,7 +98,7 @@ export function StopRow({stop, isCurrent = false, hasStatus = false, style}) {
       )}
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sideBadge: {maxWidth: '45%'},

@@ -8,13 +8,13 @@ import {SPACING} from '../../../constants';
 import {useOrderActions} from '../../../hooks/useOrderActions';
 import {CurrentStopCard} from './CurrentStopCard';
 import {SkipSheet} from './SkipSheet';
-import {StopRow, useClientName} from './StopRow';
+import {getStopName} from './stopName';
+import {StopRow} from './StopRow';
 import {useCheckIn} from './useCheckIn';
 import {useCurrentStop} from './useCurrentStop';
 
 function StopGroup({stops, onMenuPress}) {
   const {t} = useTranslation();
-  const getClientName = useClientName();
   if (stops.length === 0) {
     return null;
   }
@@ -26,7 +26,7 @@ function StopGroup({stops, onMenuPress}) {
           <IconButton
             icon="dots-vertical"
             color="secondary"
-            label={t('route.stopActions', {name: getClientName(stop)})}
+            label={t('route.stopActions', {name: getStopName(stop)})}
             onPress={() => onMenuPress(stop)}
             style={styles.menuButton}
           />

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card, OrderStatusBadge, ThemedText} from '../../../components';
 import {SPACING} from '../../../constants';
 import {formatMoney, formatRelativeDay, formatTime} from '../../../utils';
-import {getRefusalText} from '../SalesOrder/refusalText';
+import {RefusalNote} from '../SalesOrder/RefusalNote';
 
 export function SalesOrderCard({
   order,
@@ -41,11 +41,7 @@ export function SalesOrderCard({
         </ThemedText>
         <OrderStatusBadge status={order.status} />
       </View>
-      {order.status === 'error' && (
-        <ThemedText variant="caption" color="error" numberOfLines={2}>
-          {getRefusalText(order)}
-        </ThemedText>
-      )}
+      <RefusalNote order={order} />
       {order.cancelRequested && (
         <ThemedText variant="caption" color="warning">
           {t('orders.progress.cancelling.title')}

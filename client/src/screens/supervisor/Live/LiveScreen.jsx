@@ -8,7 +8,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useStores} from '../../../hooks/useStores';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {formatTimeAgo} from '../../../utils';
-import {useClientName} from '../../main/Route/StopRow';
+import {getStopName} from '../../main/Route/stopName';
 import {HistoryQueryView} from '../HistoryQueryView';
 import {MemberRow} from '../MemberRow';
 import {NoRepsView} from '../NoRepsView';
@@ -18,14 +18,13 @@ import {VisitLocation} from '../VisitLocation';
 function CheckInCard({user, visit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getClientName = useClientName();
   const isNarrow = useIsNarrow();
   const timeAgo = visit && formatTimeAgo(visit.checkInAt);
   return (
     <Card testID="checkInCard">
       <MemberRow
         user={user}
-        subtitle={visit ? getClientName(visit) : t('team.noCheckIn')}
+        subtitle={visit ? getStopName(visit) : t('team.noCheckIn')}
         valueCaption={!isNarrow && timeAgo}
         onPress={() => navigation.navigate(SCREENS.repDay, {repId: user.id})}>
         {isNarrow && visit && (

@@ -24,7 +24,8 @@ import {
   formatRelativeDay,
   formatWholeMoney,
 } from '../../../utils';
-import {CalendarButton, RouteWeek} from '../../main/Route/RouteWeek';
+import {CalendarButton} from '../../main/Route/CalendarButton';
+import {RouteWeek} from '../../main/Route/RouteWeek';
 import {StopRow} from '../../main/Route/StopRow';
 import {RefusedOrdersBanner} from '../../main/Today/OrderAlerts';
 import {HistoryQueryView} from '../HistoryQueryView';

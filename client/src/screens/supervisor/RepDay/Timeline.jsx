@@ -12,15 +12,15 @@ import {
 import {createThemedStyles, SCREENS, SPACING} from '../../../constants';
 import {useOrderActions} from '../../../hooks/useOrderActions';
 import {formatMoney, formatTime} from '../../../utils';
-import {StopMarker, useClientName} from '../../main/Route/StopRow';
-import {getRefusalText} from '../../main/SalesOrder/refusalText';
+import {getStopName} from '../../main/Route/stopName';
+import {StopMarker} from '../../main/Route/StopRow';
+import {RefusalNote} from '../../main/SalesOrder/RefusalNote';
 import {VisitLocation} from '../VisitLocation';
 
 function StopEntry({stop}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const getClientName = useClientName();
   const facts = [
     formatTime(stop.checkInAt),
     t(`route.statuses.${stop.status}`),
@@ -29,7 +29,7 @@ function StopEntry({stop}) {
   return (
     <>
       <ListRow
-        title={getClientName(stop)}
+        title={getStopName(stop)}
         subtitle={facts.filter(Boolean).join(' · ')}
         onPress={() =>
           navigation.navigate(SCREENS.client, {clientId: stop.clientId})
@@ -57,11 +57,7 @@ function OrderEntry({order, currency}) {
         </ThemedText>
         <OrderStatusBadge status={order.status} />
       </View>
-      {order.status === 'error' && (
-        <ThemedText variant="caption" color="error" numberOfLines={2}>
-          {getRefusalText(order)}
-        </ThemedText>
-      )}
+      <RefusalNote order={order} />
     </ListRow>
   );
 }

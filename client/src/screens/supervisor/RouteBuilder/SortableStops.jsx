@@ -13,13 +13,13 @@ import {
 } from '../../../components';
 import {SIZES, SPACING} from '../../../constants';
 import {useStores} from '../../../hooks/useStores';
-import {StopMarker, useClientName} from '../../main/Route/StopRow';
+import {getStopName} from '../../main/Route/stopName';
+import {StopMarker} from '../../main/Route/StopRow';
 
 const getClientId = stop => stop.clientId;
 
 function StopCard({stop, actions, onPress}) {
   const {t} = useTranslation();
-  const getClientName = useClientName();
 
   function runAccessibilityAction({nativeEvent}) {
     const action = actions.find(({name}) => name === nativeEvent.actionName);
@@ -31,7 +31,7 @@ function StopCard({stop, actions, onPress}) {
       <ListRow
         testID="routeStop"
         left={<StopMarker stop={stop} plannedTone="primary" />}
-        title={getClientName(stop)}
+        title={getStopName(stop)}
         subtitle={stop.client.address}
         hasChevron={false}
         accessibilityActions={actions.map(({name, label}) => ({name, label}))}
@@ -57,7 +57,6 @@ function StopCard({stop, actions, onPress}) {
 export function SortableStops({routeKey, stops, scrollRef}) {
   const {t} = useTranslation();
   const {routeBuilderStore} = useStores();
-  const getClientName = useClientName();
   const [menuStop, setMenuStop] = useState(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const moveStop = (clientId, toIndex) =>
@@ -125,7 +124,7 @@ export function SortableStops({routeKey, stops, scrollRef}) {
       <ActionSheet
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
-        title={menuStop && getClientName(menuStop)}
+        title={menuStop && getStopName(menuStop)}
         subtitle={
           menuStop &&
           !isPlannedStop(menuStop) &&
