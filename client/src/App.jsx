@@ -45,6 +45,7 @@ export function App({adapters}) {
 
   return (
     <GestureHandlerRootView
+      testID="appRoot"
       style={[styles.root, {backgroundColor: colors.background}]}>
       <SafeAreaProvider>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

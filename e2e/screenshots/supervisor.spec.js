@@ -82,6 +82,7 @@ test('the supervisor area while it loads and when it fails', async ({
     heldSqlPattern: 'FROM route',
   });
   await openTab(page, 'Plans');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Next month').click();
   await captureScreen(phone, 'supervisor/plans-loading');
 });

@@ -25,6 +25,7 @@ test.each([
 
 test.each([
   ['2027-01-19', 'weekday', 'Вторник, 19 января'],
+  ['2027-01-19', 'weekdayShort', 'Вт'],
   ['2027-01', 'month', 'Январь 2027'],
 ])('Russian %s in the style %s reads %s', async (value, style, expected) => {
   await i18n.changeLanguage('ru');

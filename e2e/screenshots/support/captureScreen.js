@@ -42,6 +42,16 @@ function waitForStableLayout(page) {
   );
 }
 
+/** Resolves once the app has rendered in `colorScheme`. */
+async function switchColorScheme(page, colorScheme) {
+  const root = page.getByTestId('appRoot');
+  const previousColor = await root.evaluate(
+    element => getComputedStyle(element).backgroundColor,
+  );
+  await page.emulateMedia({colorScheme});
+  await expect(root).not.toHaveCSS('background-color', previousColor);
+}
+
 async function saveScreenshot(page, fileName) {
   await waitForStableLayout(page);
   await page.screenshot({
@@ -75,12 +85,12 @@ export async function captureScreen({page}, name) {
   const fullScan = new AxeBuilder({page}).disableRules(BROWSER_ONLY_RULES);
   await expectNoViolations(fullScan, `${name}.light`);
 
-  await page.emulateMedia({colorScheme: 'dark'});
+  await switchColorScheme(page, 'dark');
   await saveScreenshot(page, `${name}.dark`);
   const contrastScan = new AxeBuilder({page}).withRules('color-contrast');
   await expectNoViolations(contrastScan, `${name}.dark`);
 
-  await page.emulateMedia({colorScheme: 'light'});
+  await switchColorScheme(page, 'light');
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `${name}.small`);
   await page.setViewportSize(PHONE_VIEWPORT);

@@ -133,7 +133,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingRight: SPACING.xs,
     paddingTop: SPACING.md,
   },
-  titles: {flex: 1, paddingTop: 9},
+  titles: {flex: 1, paddingTop: 9, paddingBottom: SPACING.sm},
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
