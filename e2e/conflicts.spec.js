@@ -80,3 +80,18 @@ test('Team tells a supervisor that their correction came second', async () => {
   await expect(page.getByRole('heading', {name: 'Team'})).toBeVisible();
   await expect(getRow(page, LOST_EDIT_NOTICE)).toBeVisible();
 });
+
+test('a notice whose order has left the phone opens its draft', async ({
+  company,
+}) => {
+  const {page} = supervisorPhone;
+  await createConflict(supervisorPhone, repPhone, correctOrder);
+  await expect(getRow(page, /Harbour Deli.*Accepted/)).toBeVisible();
+  await company.admin.api
+    .patch(`/users/${company.supervisor.id}`)
+    .send({role: 'rep'});
+
+  await getRow(page, LOST_EDIT_NOTICE).click();
+
+  await expect(getOrderStatus(page)).toContainText('Draft');
+});

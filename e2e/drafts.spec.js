@@ -42,7 +42,7 @@ test.beforeEach(async ({company, openPhone}) => {
 test('Home leads back to a draft that was left unfinished', async () => {
   await phone.restart();
 
-  await getRow(page, '1 draft isn’t sent').click();
+  await getRow(page, '1 draft to finish').click();
 
   await expect(getRow(page, /Harbour Deli.*\$3\.00/)).toBeVisible();
 });
@@ -62,7 +62,7 @@ test('a quantity with a comma between thousands is refused', async () => {
 
   await submitLineSheet(page, {qty: '1,000'});
 
-  await expect(page.getByText('Type 1500 without a comma')).toBeVisible();
+  await expect(page.getByText('Remove the comma')).toBeVisible();
 });
 
 test('an open draft offers a list price that has just changed', async ({

@@ -22,8 +22,8 @@ export const today = {
     message_other:
       '{{count}} orders are saved on this phone. They go when you’re online and the app is open.',
   },
-  drafts_one: '{{count}} draft isn’t sent',
-  drafts_other: '{{count}} drafts aren’t sent',
+  drafts_one: '{{count}} draft to finish',
+  drafts_other: '{{count}} drafts to finish',
   refused: {
     title_one: '{{count}} order was refused',
     title_other: '{{count}} orders were refused',

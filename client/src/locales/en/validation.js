@@ -19,7 +19,7 @@ export const validation = {
   invalidCurrency: 'Enter a three-letter code, like USD',
   invalidCoordinate: 'These coordinates aren’t valid',
   invalidNumber: 'Enter a number, like 12.5',
-  ambiguousComma: 'Type 1500 without a comma, or 1.5 without the last zeros',
+  ambiguousComma: 'Remove the comma, or the zeros at the end',
   invalidInteger: 'Enter a whole number',
   notPositive: 'Enter more than 0',
   negative: 'Enter 0 or more',

@@ -26,10 +26,10 @@ export const today = {
     message_other:
       '{{count}} заказа сохранено на телефоне. Отправка идёт, когда есть связь и приложение открыто.',
   },
-  drafts_one: '{{count}} черновик не отправлен',
-  drafts_few: '{{count}} черновика не отправлены',
-  drafts_many: '{{count}} черновиков не отправлено',
-  drafts_other: '{{count}} черновика не отправлено',
+  drafts_one: '{{count}} черновик не закончен',
+  drafts_few: '{{count}} черновика не закончены',
+  drafts_many: '{{count}} черновиков не закончено',
+  drafts_other: '{{count}} черновика не закончено',
   refused: {
     title_one: '{{count}} заказ отклонён',
     title_few: '{{count}} заказа отклонены',

@@ -19,7 +19,7 @@ export const validation = {
   invalidCurrency: 'Введите код из трёх букв, например RUB',
   invalidCoordinate: 'Неверные координаты',
   invalidNumber: 'Введите число, например 12,5',
-  ambiguousComma: 'Введите 1500 без запятой или 1,5 без нулей в конце',
+  ambiguousComma: 'Уберите запятую или нули в конце',
   invalidInteger: 'Введите целое число',
   notPositive: 'Введите число больше 0',
   negative: 'Введите 0 или больше',

@@ -40,18 +40,31 @@ export function DraftsBanner({count}) {
 /** Each notice opens its order, where the user dismisses it. */
 export function NoticeBanners() {
   const {t} = useTranslation();
-  const {syncStore} = useStores();
+  const {salesOrderStore, syncStore} = useStores();
   const {data: notices = []} = useLiveQuery(
     useCallback(() => syncStore.listNotices(), [syncStore]),
   );
   const {openOrder} = useOrderActions();
+
+  // A colleague's order leaves the phone when a supervisor becomes a rep.
+  async function openNotice(notice) {
+    if (await salesOrderStore.findOrderDetails(notice.id)) {
+      openOrder(notice);
+      return;
+    }
+    await syncStore.dismissNotice(notice.id);
+    if (notice.draftId) {
+      openOrder({id: notice.draftId});
+    }
+  }
+
   return notices.map(notice => (
     <Banner
       key={notice.id}
       tone="warning"
       title={notice.orderNumber}
       message={t(`orders.notices.${notice.type}`)}
-      onPress={() => openOrder(notice)}
+      onPress={() => openNotice(notice)}
     />
   ));
 }
