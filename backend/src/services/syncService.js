@@ -1,3 +1,4 @@
+import {Semaphore} from 'async-mutex';
 import {findCompany} from '../models/companyModel.js';
 import {findRecord} from '../models/recordModel.js';
 import {updateSyncedRow, withCompanyLock} from '../models/revisionModel.js';
@@ -23,6 +24,10 @@ import {decodeCursor, encodeCursor} from './syncCursor.js';
 export const MAX_PAGE_ROW_COUNT = 2000;
 export const MAX_PAGE_BYTE_COUNT = 1_000_000;
 const LAST_SYNC_RESOLUTION_MS = 60 * 1000;
+/** Bounds the process's memory, and leaves most of the pool to the writes. */
+const MAX_CONCURRENT_PAGE_COUNT = 3;
+
+const pageSemaphore = new Semaphore(MAX_CONCURRENT_PAGE_COUNT);
 
 /** Each returns a row's record as JSON text. */
 const ENCODERS = {
@@ -34,12 +39,18 @@ const ENCODERS = {
   orders: row => JSON.stringify(serializeOrder(row)),
 };
 
-/** Adds `lists` of JSON texts to the object `fields`, without parsing them. */
+/** Large strings that outlive a query pile up in the heap; buffers do not. */
+function encodeList(table, rows) {
+  return Buffer.from(`,"${table}":[${rows.map(ENCODERS[table]).join(',')}]`);
+}
+
+/** Adds the results of `encodeList` to the object `fields`, without parsing them. */
 function encodePage(fields, lists) {
-  const members = Object.entries(lists).map(
-    ([table, texts]) => `"${table}":[${texts.join(',')}]`,
-  );
-  return `${JSON.stringify(fields).slice(0, -1)},${members.join(',')}}`;
+  return Buffer.concat([
+    Buffer.from(JSON.stringify(fields).slice(0, -1)),
+    ...Object.values(lists),
+    Buffer.from('}'),
+  ]);
 }
 
 function mapTables(getValue) {
@@ -66,7 +77,7 @@ async function readChanges(snapshot, user, cursorRevisions) {
   const latestRevisions = await findLatestRevisions(snapshot, user);
   const revisions = mapTables(table => cursorRevisions[table] ?? 0);
   const isPending = table => (latestRevisions[table] ?? 0) > revisions[table];
-  const lists = mapTables(() => []);
+  const lists = mapTables(table => encodeList(table, []));
   let maxRowCount = MAX_PAGE_ROW_COUNT;
   let maxByteCount = MAX_PAGE_BYTE_COUNT;
 
@@ -76,7 +87,7 @@ async function readChanges(snapshot, user, cursorRevisions) {
       maxRowCount,
       maxByteCount,
     });
-    lists[table] = rows.map(ENCODERS[table]);
+    lists[table] = encodeList(table, rows);
     revisions[table] = rows.at(-1).revision;
     maxRowCount -= rows.length;
     maxByteCount -= rows.at(-1).endOffset;
@@ -97,40 +108,44 @@ function assertCatalogRead({accountingSettings, catalogRefreshedAt}) {
   }
 }
 
+async function readPage(snapshot, caller, since) {
+  const {companyId} = caller;
+  const user = await findRecord(snapshot, 'users', companyId, caller.id);
+  const company = await findCompany(snapshot, companyId);
+  const epoch = await findEpoch(snapshot);
+
+  const cursor = decodeCursor(since);
+  if (cursor && cursor.epoch !== epoch) {
+    assertCatalogRead(company);
+  }
+  const isFullPull = cursor?.epoch !== epoch || cursor.role !== user.role;
+  const {lists, revisions, pendingTables} = await readChanges(
+    snapshot,
+    user,
+    isFullPull ? {} : cursor.revisions,
+  );
+  const fields = {
+    cursor: encodeCursor({epoch, role: user.role, revisions}),
+    epoch,
+    lostRevisions: isFullPull ? company.lostRevisions : undefined,
+    hasMore: pendingTables.length > 0,
+    resetRequired: isFullPull && Boolean(since),
+    pendingTables,
+    totals: isFullPull ? await countVisibleRows(snapshot, user) : undefined,
+    company: await getCompanyRecord(snapshot, company, user),
+    user: serializeUser(user),
+  };
+  return encodePage(fields, lists);
+}
+
 /**
- * Returns the page of changes after the cursor `since`, as JSON text. A cursor
+ * Returns the page of changes after the cursor `since`, as JSON bytes. A cursor
  * that is unreadable, or from another role or database epoch, restarts the
  * full pull.
  */
 export async function getSyncPage({database}, caller, since) {
   await recordSyncTime(database, caller);
-  return withSnapshot(database, async snapshot => {
-    const {companyId} = caller;
-    const user = await findRecord(snapshot, 'users', companyId, caller.id);
-    const company = await findCompany(snapshot, companyId);
-    const epoch = await findEpoch(snapshot);
-
-    const cursor = decodeCursor(since);
-    if (cursor && cursor.epoch !== epoch) {
-      assertCatalogRead(company);
-    }
-    const isFullPull = cursor?.epoch !== epoch || cursor.role !== user.role;
-    const {lists, revisions, pendingTables} = await readChanges(
-      snapshot,
-      user,
-      isFullPull ? {} : cursor.revisions,
-    );
-    const fields = {
-      cursor: encodeCursor({epoch, role: user.role, revisions}),
-      epoch,
-      lostRevisions: isFullPull ? company.lostRevisions : undefined,
-      hasMore: pendingTables.length > 0,
-      resetRequired: isFullPull && Boolean(since),
-      pendingTables,
-      totals: isFullPull ? await countVisibleRows(snapshot, user) : undefined,
-      company: await getCompanyRecord(snapshot, company, user),
-      user: serializeUser(user),
-    };
-    return encodePage(fields, lists);
-  });
+  return pageSemaphore.runExclusive(() =>
+    withSnapshot(database, snapshot => readPage(snapshot, caller, since)),
+  );
 }
