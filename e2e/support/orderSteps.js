@@ -73,6 +73,7 @@ export async function sendOrder(page, lines = [{name: 'Apple Juice'}]) {
 export async function cancelOpenOrder(page) {
   await getButton(page, 'More actions').click();
   await getButton(page, 'Cancel order').click();
-  await expect(getButton(page, 'Keep order')).toBeVisible();
-  await getButton(page, 'Cancel order').click();
+  // The closing menu has a button of the same name.
+  const confirmation = page.getByRole('dialog').filter({hasText: 'Keep order'});
+  await getButton(confirmation, 'Cancel order').click();
 }
