@@ -71,6 +71,46 @@ test('Orders and an order', async ({demoCompany, openPhone}) => {
   await captureNoResults(phone, 'ordering/list');
 });
 
+test('the route and a product', async ({company, openPhone}) => {
+  const phone = await openPhone({user: company.rep});
+  const {page} = phone;
+  await expect(getVisibleText(page, /^Synced/)).toBeVisible();
+  await expect(getButton(page, 'Route')).toBeVisible();
+  await captureLoadingAndError(phone, {
+    name: 'home/route',
+    sqlPattern: 'FROM routeStops',
+    openScreen: () => getButton(page, 'Route').click(),
+  });
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Goods');
+  await expect(getRow(page, 'Apple Juice')).toBeVisible();
+  await captureLoadingAndError(phone, {
+    name: 'goods/product',
+    sqlPattern: 'FROM products',
+    openScreen: () => getRow(page, 'Apple Juice').click(),
+  });
+});
+
+test('Users', async ({company, openPhone}) => {
+  const phone = await openPhone({user: company.admin});
+  const {page} = phone;
+  await expect(getVisibleText(page, /^Synced/)).toBeVisible();
+  await openSettings(page);
+  await captureLoadingAndError(phone, {
+    name: 'admin/users',
+    sqlPattern: 'FROM users',
+    openScreen: () => getRow(page, 'Users').click(),
+  });
+});
+
+test('Orders while it loads', async ({company, openPhone}) => {
+  const phone = await openPhone({user: company.rep});
+  await expect(getVisibleText(phone.page, /^Synced/)).toBeVisible();
+  await phone.setState({heldSqlPattern: 'FROM orders'});
+  await openTab(phone.page, 'Orders');
+  await captureScreen(phone, 'ordering/list-loading');
+});
+
 test('offline screens', async ({demoCompany, openPhone}) => {
   const phone = await openPhone({user: demoCompany.admin});
   const {page} = phone;

@@ -32,7 +32,7 @@ export const orders = {
     emptyTitle: 'Take your first order',
     emptyMessage: 'Add goods and send. It works without a connection too.',
     loadingHistory: 'Earlier orders are still loading.',
-    offline: 'Offline · data as of {{time}}',
+    offline: 'Offline · Data as of {{time}}',
     emptyClientTitle: 'No orders from this client yet',
   },
   detail: {

@@ -36,7 +36,7 @@ export const orders = {
     emptyTitle: 'Оформите первый заказ',
     emptyMessage: 'Добавьте товары и отправьте. Это работает и без связи.',
     loadingHistory: 'Прошлые заказы ещё загружаются.',
-    offline: 'Нет связи · данные на {{time}}',
+    offline: 'Нет связи · Данные на {{time}}',
     emptyClientTitle: 'У клиента пока нет заказов',
   },
   detail: {
