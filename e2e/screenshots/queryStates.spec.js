@@ -78,7 +78,7 @@ test('the route and a product', async ({company, openPhone}) => {
   await expect(getButton(page, 'Route')).toBeVisible();
   await captureLoadingAndError(phone, {
     name: 'home/route',
-    sqlPattern: 'FROM routeStops',
+    sqlPattern: 'FROM route',
     openScreen: () => getButton(page, 'Route').click(),
   });
   await getButton(page, 'Back').click();
