@@ -3,6 +3,7 @@ import {
   toAndroidParameters,
 } from './androidSqlite.js';
 
+const QUERY = /^\s*(SELECT|WITH|EXPLAIN)\b/i;
 const PRAGMA_ASSIGNMENT = /^\s*PRAGMA\s+(?!user_version)\w+\s*=/i;
 
 function runStatement(database, sql, parameters) {
@@ -79,8 +80,9 @@ export function createFakeDatabase({
         throw toError(thrown);
       }
       trackConnectionState(sql);
-      const isQuery = /^\s*(SELECT|WITH|EXPLAIN)\b/i.test(sql);
-      if (isSavedOnCommit && !isInTransaction && !isQuery) {
+      // A connection's pragma writes nothing, and succeeds on a damaged file.
+      const isReadOnly = QUERY.test(sql) || PRAGMA_ASSIGNMENT.test(sql);
+      if (isSavedOnCommit && !isInTransaction && !isReadOnly) {
         await save();
       }
       return rows;
