@@ -32,9 +32,9 @@ export async function openDatabase(adapter, name, migrations = MIGRATIONS) {
   let database;
   try {
     database = new Database(await adapter.open(name));
+    await migrateDatabase(database, migrations);
     // iOS would write the journal of each many-row insert to a temporary file.
     await database.execute('PRAGMA temp_store = MEMORY');
-    await migrateDatabase(database, migrations);
     return database;
   } catch (error) {
     // Closing a damaged file can fail too, and must not hide the cause.
