@@ -1,5 +1,6 @@
-import {json, Router} from 'express';
+import {Router} from 'express';
 import {requireCurrentEpoch, requireUser} from '../middleware/access.js';
+import {parseJsonBody} from '../middleware/jsonBody.js';
 import {accountingRouter} from './accountingRoutes.js';
 import {accountRouter} from './accountRoutes.js';
 import {publicRouter} from './publicRoutes.js';
@@ -9,8 +10,8 @@ import {salesRouter} from './salesRoutes.js';
 export const apiRouter = Router();
 
 apiRouter.use(publicRouter);
-// Parsed JSON can take 20 times its size, so it must not wait for the session query.
-apiRouter.use(requireUser, requireCurrentEpoch, json({limit: '1mb'}));
+// Only a signed-in user can make the server parse a large body.
+apiRouter.use(requireUser, requireCurrentEpoch, parseJsonBody);
 apiRouter.use(accountingRouter);
 apiRouter.use(salesRouter);
 apiRouter.use(accountRouter);
