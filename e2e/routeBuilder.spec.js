@@ -42,8 +42,26 @@ async function addClients(page, names) {
   await getButton(page, /^Add \d client/).click();
 }
 
+/**
+ * react-native-sortables ignores touches until it positions its items, 100 ms
+ * after their first layout. No finger is that fast, but a test is.
+ */
+function waitUntilSortable(handles) {
+  const getItemPosition = ([firstHandle, secondHandle]) => {
+    let item = firstHandle;
+    while (!item.parentElement.contains(secondHandle)) {
+      item = item.parentElement;
+    }
+    return getComputedStyle(item).position;
+  };
+  return expect
+    .poll(() => handles.evaluateAll(getItemPosition))
+    .toBe('absolute');
+}
+
 async function dragStop(page, fromIndex, toIndex) {
   const handles = getVisibleById(page, 'dragHandle');
+  await waitUntilSortable(handles);
   await handles.nth(fromIndex).hover();
   const target = await handles.nth(toIndex).boundingBox();
   await page.mouse.down();
