@@ -101,7 +101,12 @@ export async function startPreview({
   const proxy = apiUrl && {[API_PATH_PATTERN]: apiProxy};
   const server = isDevelopment
     ? await serveSources(config, {port, proxy})
-    : await preview({...config, preview: {host: HOST, port, proxy}});
+    : await preview({
+        ...config,
+        // The proxy would log an error for each phone that a test closes.
+        logLevel: 'silent',
+        preview: {host: HOST, port, proxy},
+      });
 
   return {
     url: `http://${HOST}:${server.httpServer.address().port}`,
