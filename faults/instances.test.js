@@ -1,5 +1,6 @@
 import {createDatabase} from '../backend/src/config/database.js';
 import {createLogger} from '../backend/src/config/logger.js';
+import {EVENT_CHANNEL} from '../backend/src/models/eventModel.js';
 import {withCompanyLock} from '../backend/src/models/revisionModel.js';
 import {
   buildOrderUpload,
@@ -111,6 +112,21 @@ async function findForwardingIndex() {
   return Number(name);
 }
 
+/** Waits until the instance `index` listens for events, and returns that backend's pid. */
+async function waitForListenerPid(index) {
+  const {pid} = await waitUntil(() =>
+    database('pg_stat_activity')
+      .where({
+        datname: database.raw('current_database()'),
+        application_name: String(index),
+        state: 'idle',
+        query: `LISTEN ${EVENT_CHANNEL}`,
+      })
+      .first('pid'),
+  );
+  return pid;
+}
+
 async function expectEachOrderOnce() {
   const listOrders = () => company.selectRows('orders').orderBy('invoiceNo');
   await waitUntil(
@@ -162,13 +178,13 @@ test('database connections are terminated during forwarding', async () => {
 });
 
 test('an event crosses instances after their connections were terminated', async () => {
-  const {socket, eventTypes, waitForEvent} = await openEventSocket(
+  const terminatedPid = await waitForListenerPid(1);
+  await terminateServerConnections();
+  await waitUntil(async () => (await waitForListenerPid(1)) !== terminatedPid);
+  const {socket, waitForEvent} = await openEventSocket(
     instances[1].url,
     company.supervisor.token,
   );
-  await terminateServerConnections();
-  // An instance tells its phones to sync once it listens again.
-  await waitUntil(() => eventTypes.splice(0).length > 0);
 
   await uploadOrders(instances[0]);
 
